@@ -1,0 +1,40 @@
+const expoPreset = require("jest-expo/jest-preset");
+
+/** Folders whose code needs no React Native, and so is tested in plain Node. */
+const NODE_FOLDERS = ["src/domain", "tools", "plugins", "dev/sample", "dev/server", "dev/commands"];
+
+const node = {
+  testEnvironment: "node",
+  transform: { "\\.[jt]sx?$": ["babel-jest", { presets: ["babel-preset-expo"] }] },
+  transformIgnorePatterns: ["/node_modules/(?!(expo/virtual|flatbush|flatqueue|tinyqueue)/)"],
+  moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1" },
+};
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...node,
+      displayName: "node",
+      roots: NODE_FOLDERS,
+      testMatch: ["**/*.test.ts"],
+    },
+    {
+      displayName: "app",
+      preset: "jest-expo",
+      roots: ["src", "dev"],
+      testMatch: ["**/*.test.{ts,tsx}"],
+      testPathIgnorePatterns: NODE_FOLDERS.map((folder) => `<rootDir>/${folder}/`),
+      setupFiles: ["react-native-gesture-handler/jestSetup", "./test/support/nativeMocks.ts"],
+      transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
+        pattern.replace("(?!(", "(?!(immer|react-redux|@reduxjs|"),
+      ),
+    },
+    {
+      ...node,
+      displayName: "real-data",
+      roots: ["test/real-data"],
+      testMatch: ["**/*.test.ts"],
+    },
+  ],
+};
