@@ -1,0 +1,47 @@
+import getPort from "get-port";
+import { describeSource, findRealSource, type SourceFolder } from "../../tools/source/sourceFolder";
+import { LOOPBACK } from "../server/listen";
+import type { PreviewConfig } from "../server/protocol";
+import { servedDatasets } from "../server/servedDatasets";
+import type { StandInServer } from "../server/startStandInServer";
+import { loadEnvFile, readSettings, type Settings } from "./settings";
+
+/** Runs a launch command. Every way out passes through `process.exit`, which ends its children too. */
+export async function launch(command: (settings: Settings) => Promise<void>): Promise<void> {
+  for (const signal of ["SIGINT", "SIGTERM", "SIGHUP"]) process.once(signal, () => process.exit(0));
+  try {
+    loadEnvFile();
+    const settings = readSettings(process.env);
+    await requireFreePort(settings.port);
+    await command(settings);
+  } catch (error) {
+    console.error(error instanceof Error ? error.message : error);
+    process.exit(1);
+  }
+}
+
+/** Checked first, so that nobody waits for a build only to be refused. */
+async function requireFreePort(port: number): Promise<void> {
+  const free = await getPort({ port, host: LOOPBACK });
+  if (port === 0 || free === port) return;
+  throw new Error(`Port ${port} is in use. Stop what is using it, or choose another, such as PORT=${free}.`);
+}
+
+/** Finds the source folder, says which it is, and builds what the server needs from it. */
+export async function prepareSource(): Promise<SourceFolder> {
+  const source = findRealSource();
+  if (!source) throw new Error("No source folder was found.");
+  console.log(`Stops, routes and map: ${describeSource(source)}`);
+  await servedDatasets(source);
+  return source;
+}
+
+export function describeTimings({ isLive, isSample }: PreviewConfig): string {
+  if (isLive) return "Timings and incidents: live from LTA DataMall";
+  const needs = isSample ? "`npm run data:fetch` and DATAMALL_ACCOUNT_KEY" : "DATAMALL_ACCOUNT_KEY";
+  return `Timings and incidents: simulated (live ones need ${needs})`;
+}
+
+export function announce({ url, config }: StandInServer): void {
+  console.log(`${describeTimings(config)}\n\nTiba is ready at ${url}`);
+}

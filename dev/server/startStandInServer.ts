@@ -1,0 +1,56 @@
+import { readFile } from "node:fs/promises";
+import cors from "cors";
+import express from "express";
+import type { SourceFolder } from "../../tools/source/sourceFolder";
+import { createMemoryBusData } from "../database/memoryBusData";
+import { apiRoutes } from "./apiRoutes";
+import { datasetRoutes } from "./datasetRoutes";
+import type { FrontEnd } from "./frontEnds";
+import { listen, type Listening } from "./listen";
+import { API_PATH, BUNDLED_DATABASE_PATH, DATASET_PATH, MAP_PATH, type PreviewConfig } from "./protocol";
+import { relayRoutes, type Upstream } from "./relayRoutes";
+import { servedDatasets } from "./servedDatasets";
+import { createSimulator } from "./simulator/createSimulator";
+
+export interface StandInOptions {
+  source: SourceFolder;
+  /** 0 takes any free port. */
+  port: number;
+  /** Loopback unless given. */
+  host?: string;
+  /** Answers the normal scenario in place of the simulator. */
+  upstream?: Upstream;
+  frontEnd?: FrontEnd;
+}
+
+export interface StandInServer extends Listening {
+  config: PreviewConfig;
+}
+
+/** Any page may read these. The front end is not among them, since Metro serves the project's files. */
+const STAND_IN_PATHS = [`{/:scenario}${API_PATH}`, `{/:scenario}${DATASET_PATH}`, BUNDLED_DATABASE_PATH, MAP_PATH];
+
+export async function startStandInServer(options: StandInOptions): Promise<StandInServer> {
+  const { source, port, host, frontEnd } = options;
+  const upstream = liveUpstream(source, options.upstream);
+  const { bundled, update } = await servedDatasets(source);
+  const config = { isSample: source.isSample, isLive: upstream !== undefined, bundled: bundled.version };
+
+  // Like LTA's, the simulator's buses run on the newest routes, whichever date the app holds.
+  const simulator = createSimulator(createMemoryBusData(await readFile(update.databaseFile), update.version));
+
+  const app = express();
+  // Before CORS, so that no other origin is invited to use the key.
+  if (upstream) app.use(relayRoutes(upstream));
+  app.use(STAND_IN_PATHS, cors());
+  app.use(apiRoutes(simulator));
+  app.use(datasetRoutes(await readFile(bundled.databaseFile), await readFile(update.zipFile)));
+  if (frontEnd) app.use(frontEnd(config));
+
+  return { ...(await listen(app, port, host)), config };
+}
+
+/** The sample's stop codes are invented, so they never go to LTA. */
+export function liveUpstream(source: SourceFolder, upstream: Upstream | undefined): Upstream | undefined {
+  return source.isSample ? undefined : upstream;
+}
