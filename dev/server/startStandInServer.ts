@@ -11,6 +11,7 @@ import { API_PATH, BUNDLED_DATABASE_PATH, DATASET_PATH, MAP_PATH, type PreviewCo
 import { relayRoutes, type Upstream } from "./relayRoutes";
 import { servedDatasets } from "./servedDatasets";
 import { createSimulator } from "./simulator/createSimulator";
+import { tileRoutes } from "./tileRoutes";
 
 export interface StandInOptions {
   source: SourceFolder;
@@ -45,6 +46,7 @@ export async function startStandInServer(options: StandInOptions): Promise<Stand
   app.use(STAND_IN_PATHS, cors());
   app.use(apiRoutes(simulator));
   app.use(datasetRoutes(await readFile(bundled.databaseFile), await readFile(update.zipFile)));
+  app.use(MAP_PATH, tileRoutes(source));
   if (frontEnd) app.use(frontEnd(config));
 
   return { ...(await listen(app, port, host)), config };

@@ -16,7 +16,7 @@ export interface MapMarker<Content> {
   label: string | null;
   /** Makes the marker a button. */
   onPress?: () => void;
-  /** Sums up `content`, `size` and `anchor`, which are read again only when this changes. */
+  /** Sums up `content`, which is drawn again only when this changes. */
   look: string;
   content: Content;
 }

@@ -1,0 +1,40 @@
+import { lazy, type ReactNode } from "react";
+import { MAP_STYLES } from "@/domain/map/mapStyle";
+import type { MapService, MapSurfaceProps } from "@/services/map/MapService";
+import { createTileStore } from "./tileStore";
+
+export interface BrowserMap extends MapService {
+  /** Fetches the map's code and every style's overview, after which the map draws with no network. */
+  preload: () => Promise<void>;
+}
+
+/** Stands in for the phone's map: Leaflet, showing the same tiles from the stand-in server. */
+export function createBrowserMap(serverUrl: string): BrowserMap {
+  // Not navigator.onLine, which is always false on a host with no network although the server answers.
+  let isOffline = false;
+  window.addEventListener("offline", () => (isOffline = true));
+  window.addEventListener("online", () => (isOffline = false));
+  const store = createTileStore(serverUrl, () => isOffline);
+
+  const loadSurface = async (): Promise<{ default: MapService["Surface"] }> => {
+    const { LeafletSurface } = await import("./LeafletSurface");
+    return { default: (props: MapSurfaceProps): ReactNode => <LeafletSurface {...props} store={store} /> };
+  };
+
+  return {
+    Surface: lazy(loadSurface),
+    getCredit: async (style) => (await store.header(style)).credit,
+    getThumbnail: async (style) => {
+      const { thumbnailUri } = await store.header(style);
+      return thumbnailUri ? { uri: thumbnailUri } : null;
+    },
+    preload: async () => {
+      await loadSurface();
+      // One at a time, since each holds a connection while the server draws it.
+      for (const style of MAP_STYLES) {
+        await store.header(style);
+        await store.loadOverview(style);
+      }
+    },
+  };
+}
