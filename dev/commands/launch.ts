@@ -1,5 +1,6 @@
 import getPort from "get-port";
-import { describeSource, findRealSource, type SourceFolder } from "../../tools/source/sourceFolder";
+import { describeSource, type SourceFolder } from "../../tools/source/sourceFolder";
+import { resolveSource } from "../sample/sampleSource";
 import { LOOPBACK } from "../server/listen";
 import type { PreviewConfig } from "../server/protocol";
 import { servedDatasets } from "../server/servedDatasets";
@@ -29,8 +30,7 @@ async function requireFreePort(port: number): Promise<void> {
 
 /** Finds the source folder, says which it is, and builds what the server needs from it. */
 export async function prepareSource(): Promise<SourceFolder> {
-  const source = findRealSource();
-  if (!source) throw new Error("No source folder was found.");
+  const source = await resolveSource();
   console.log(`Stops, routes and map: ${describeSource(source)}`);
   await servedDatasets(source);
   return source;

@@ -15,3 +15,20 @@ export function runningTotals(amounts: readonly number[]): number[] {
   let total = 0;
   return [0, ...amounts.map((amount) => (total += amount))];
 }
+
+/** The first item with the lowest score. */
+export function leastBy<Item>(items: readonly Item[], score: (item: Item) => number): Item {
+  let least = itemAt(items, 0);
+  let lowest = Infinity;
+  for (const item of items) {
+    const value = score(item);
+    if (value < lowest) [least, lowest] = [item, value];
+  }
+  return least;
+}
+
+export function addTo<Key, Item>(groups: Map<Key, Item[]>, key: Key, item: Item): void {
+  const group = groups.get(key);
+  if (group) group.push(item);
+  else groups.set(key, [item]);
+}
