@@ -6,6 +6,8 @@ import type { BundledVersion } from "@/domain/dataset/bundledVersion";
 import { versionOf } from "@/domain/dataset/dataset";
 import { cachedFolder, contentHash } from "../cache";
 import { fitRoutes } from "../lines/fitRoutes";
+import { type LineQuality, measureLines } from "../lines/lineQuality";
+import { linesFile, readSourceLines } from "../lines/sourceLines";
 import { PROJECT_ROOT } from "../paths";
 import type { SourceFolder } from "../source/sourceFolder";
 import { listsFolder, readLists } from "./ltaLists";
@@ -15,6 +17,7 @@ import { toDataset } from "./toDataset";
 
 export interface BuiltDataset {
   version: BundledVersion;
+  lineQuality: LineQuality;
   databaseFile: string;
   zipFile: string;
 }
@@ -41,14 +44,15 @@ export function listDatasetDates(source: SourceFolder): string[] {
 
 /** The database and zip of one date in a source folder, built unless they are in the cache. */
 export async function builtDataset(source: SourceFolder, date: string): Promise<BuiltDataset> {
-  const inputs = [listsFolder(source, date), ...BUILD_CODE];
+  const inputs = [listsFolder(source, date), linesFile(source), ...BUILD_CODE];
   const folder = await cachedFolder(`dataset-${date}`, inputs, async (output) => {
     const network = normalise(readLists(listsFolder(source, date)));
-    const dataset = toDataset(date, network, fitRoutes(network.routes));
+    const routes = fitRoutes(network.routes, readSourceLines(source));
+    const dataset = toDataset(date, network, routes);
     const version = { ...versionOf(dataset, "bundled"), buildId: contentHash(inputs) };
     await writeFile(path.join(output, DATABASE_FILE), await packDatabase({ dataset, version }));
     await writeFile(path.join(output, ZIP_FILE), await packZip(dataset));
-    await writeFile(path.join(output, SUMMARY_FILE), JSON.stringify({ version }));
+    await writeFile(path.join(output, SUMMARY_FILE), JSON.stringify({ version, lineQuality: measureLines(routes) }));
   });
   return {
     ...JSON.parse(await readFile(path.join(folder, SUMMARY_FILE), "utf8")),

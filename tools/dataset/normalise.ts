@@ -2,6 +2,7 @@ import type { HeadwaySpans, HourSpans } from "@/domain/dataset/dataset";
 import { metresBetween } from "@/domain/geo";
 import type { BusStop, Direction, Service } from "@/domain/network";
 import { compareServiceNos, serviceKey } from "@/domain/serviceNumber";
+import { runningDistances } from "./distances";
 import type { LtaLists, LtaRouteStop, LtaService } from "./ltaLists";
 import { parseHeadway, parseHours } from "./timetable";
 
@@ -16,6 +17,8 @@ export interface NetworkRoute {
   direction: Direction;
   loopVia: string | null;
   headways: HeadwaySpans;
+  /** LTA's last distance less its first, uncorrected. */
+  statedKm: number;
   /** Two or more. */
   calls: NetworkCall[];
 }
@@ -52,6 +55,7 @@ export function normalise(lists: LtaLists): Network {
       direction: Direction,
       loopVia: findLoopVia(calls, serviceRow),
       headways: toHeadways(serviceRow),
+      statedKm: (rows.at(-1)?.Distance ?? 0) - (rows[0].Distance ?? 0),
       calls,
     });
   }
@@ -87,17 +91,17 @@ function groupByRoute(rows: readonly LtaRouteStop[]): Map<string, [LtaRouteStop,
   return routes;
 }
 
+/** Leaves out a stop that is not in the list, or is listed twice running. */
 function toCalls(rows: readonly LtaRouteStop[], stops: ReadonlyMap<string, BusStop>): NetworkCall[] {
-  const calls: NetworkCall[] = [];
-  const start = rows[0]?.Distance ?? 0;
+  const calls: { stop: BusStop; listed: number; hours: HourSpans }[] = [];
   for (const row of rows) {
     const stop = stops.get(row.BusStopCode);
     const previous = calls.at(-1);
     if (!stop || stop === previous?.stop) continue;
-    const distanceKm = previous ? Math.max(previous.distanceKm, Number(((row.Distance ?? 0) - start).toFixed(1))) : 0;
-    calls.push({ stop, distanceKm, hours: toHours(row) });
+    calls.push({ stop, listed: row.Distance ?? previous?.listed ?? 0, hours: toHours(row) });
   }
-  return calls;
+  const distances = runningDistances(calls);
+  return calls.map(({ stop, hours }, index) => ({ stop, distanceKm: distances[index] ?? 0, hours }));
 }
 
 function toHours(row: LtaRouteStop): HourSpans {
