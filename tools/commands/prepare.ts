@@ -2,6 +2,7 @@
 import { newestDataset } from "../dataset/builtDataset";
 import { writePhoneDatabase } from "../dataset/phoneDatabase";
 import { describeSource, findRealSource } from "../source/sourceFolder";
+import { writePhonePacks } from "../tiles/phonePacks";
 import { runCommand } from "./runCommand";
 
 runCommand(async () => {
@@ -12,4 +13,5 @@ runCommand(async () => {
       : 'Source: none, so a phone build will have no bus data or map. "npm run data:fetch" downloads them.',
   );
   await writePhoneDatabase(source && (await newestDataset(source)));
+  await writePhonePacks(source, "overview");
 });
