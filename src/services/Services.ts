@@ -1,0 +1,22 @@
+import type { ArrivalSource } from "./arrivals/ArrivalSource";
+import type { BusData } from "./busData/BusData";
+import type { Connectivity } from "./connectivity/Connectivity";
+import type { Entitlements } from "./entitlements/Entitlements";
+import type { LocationSource } from "./location/LocationSource";
+import type { MapService } from "./map/MapService";
+import type { KeyValueStore } from "./storage/KeyValueStore";
+
+/** Everything outside the app. Each entry point hands in its own. */
+export interface Services {
+  arrivals: ArrivalSource;
+  busData: BusData;
+  map: MapService;
+  location: LocationSource;
+  connectivity: Connectivity;
+  /** Favourites and settings. */
+  storage: KeyValueStore;
+  /** The cached entitlement. */
+  secrets: KeyValueStore;
+  /** Null in a build with no billing, which can never grant Pro. */
+  entitlements: Entitlements | null;
+}
