@@ -1,0 +1,22 @@
+import type { Arrival } from "@/domain/arrivals/arrival";
+import { REFRESH_INTERVAL } from "@/domain/arrivals/timing";
+import type { Feed } from "@/domain/feed/feed";
+import type { ArrivalSource } from "@/services/arrivals/ArrivalSource";
+import { type Poll, usePolledFeed, usePolledFeeds } from "./usePolling";
+import { useServices } from "./useServices";
+
+/** A stop's arrivals, shared by every screen. While not `isWanted`, it gives what is held and asks for nothing. */
+export function useArrivals(stopCode: string, isWanted: boolean): Feed<Arrival[]> {
+  return usePolledFeed(arrivalsPoll(useServices().arrivals, stopCode), isWanted);
+}
+
+/** As `useArrivals`, with one feed for each of some distinct stops. */
+export function useArrivalsAtStops(stopCodes: readonly string[], isWanted: boolean): Feed<Arrival[]>[] {
+  const { arrivals } = useServices();
+  const polls = stopCodes.map((stopCode) => arrivalsPoll(arrivals, stopCode));
+  return usePolledFeeds(polls, isWanted);
+}
+
+function arrivalsPoll(source: ArrivalSource, stopCode: string): Poll<Arrival[]> {
+  return { key: `arrivals/${stopCode}`, interval: REFRESH_INTERVAL, fetch: () => source.getArrivals(stopCode) };
+}
