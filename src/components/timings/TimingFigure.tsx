@@ -1,0 +1,30 @@
+import type { ReactElement } from "react";
+import type { Timing } from "@/domain/arrivals/timing";
+import { Text } from "../ui/Text";
+
+interface TimingFigureProps {
+  timing: Timing;
+  /** Greys it out. */
+  isStale: boolean;
+  rank: "card" | "first" | "later";
+}
+
+export function TimingFigure({ timing, isStale, rank }: TimingFigureProps): ReactElement {
+  const liveColour = timing.isArriving ? "accent" : "text";
+  const cardVariant = timing.figure.length > 3 ? "title" : "firstBus";
+  return (
+    <Text
+      variant={rank === "card" ? cardVariant : "headline"}
+      weight={rank === "later" ? "medium" : "bold"}
+      colour={isStale ? "muted" : liveColour}
+      tabular
+    >
+      {timing.figure}
+      {timing.unit && (
+        <Text variant={rank === "card" ? "label" : "caption"} colour="muted">
+          {` ${timing.unit}`}
+        </Text>
+      )}
+    </Text>
+  );
+}
