@@ -1,0 +1,23 @@
+import { StatusBar } from "expo-status-bar";
+import { setBackgroundColorAsync } from "expo-system-ui";
+import { type ReactElement, type ReactNode, useEffect } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
+import { layout } from "@/components/ui/layout";
+import { useAppTheme } from "@/hooks/useAppTheme";
+import { ThemeContext } from "@/theme/theme";
+
+export function ThemedRoot({ children }: { children: ReactNode }): ReactElement {
+  const theme = useAppTheme();
+  const backgroundColor = theme.colours.background;
+  // The window shows through as screens slide and the keyboard opens.
+  useEffect(() => void setBackgroundColorAsync(backgroundColor), [backgroundColor]);
+  return (
+    <ThemeContext value={theme}>
+      <StatusBar style={theme.scheme === "dark" ? "light" : "dark"} />
+      <GestureHandlerRootView style={[layout.fill, { backgroundColor }]}>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>{children}</SafeAreaProvider>
+      </GestureHandlerRootView>
+    </ThemeContext>
+  );
+}

@@ -1,0 +1,62 @@
+import { type ReactElement, type ReactNode, type Ref, Suspense, useState } from "react";
+import { Image, StyleSheet, View } from "react-native";
+import type { MapHandle, MapScene, MapStatus } from "@/domain/map/surface";
+import { useMapCredit } from "@/hooks/useMapArt";
+import { useServices } from "@/hooks/useServices";
+import { useMapStyle } from "@/hooks/useSettings";
+import { themedStyles } from "@/theme/theme";
+import { Text } from "../ui/Text";
+import { MapStatusCard } from "./MapStatusCard";
+
+interface BaseMapProps extends Omit<MapScene<ReactNode>, "mapStyle" | "onStatusChange"> {
+  ref?: Ref<MapHandle>;
+}
+
+/** The map in the rider's style, filling its parent, with its credit and any reason that it cannot be drawn. */
+export function BaseMap(scene: BaseMapProps): ReactElement {
+  const { Surface } = useServices().map;
+  const styles = useStyles();
+  const mapStyle = useMapStyle();
+  const credit = useMapCredit(mapStyle);
+  const [status, setStatus] = useState<MapStatus>({ kind: "ready" });
+  const [attempt, setAttempt] = useState(0);
+  return (
+    <View style={styles.map}>
+      <Suspense>
+        <Surface key={attempt} mapStyle={mapStyle} onStatusChange={setStatus} {...scene} />
+      </Suspense>
+      <View style={[styles.uncovered, scene.padding]}>
+        {status.kind !== "ready" && <MapStatusCard status={status} onRetry={() => setAttempt(attempt + 1)} />}
+      </View>
+      {credit && credit.text !== "" && (
+        <View style={[styles.credit, { bottom: scene.padding.bottom }]}>
+          {credit.logoUri !== null && <Image source={{ uri: credit.logoUri }} aria-hidden style={styles.logo} />}
+          <Text variant="caption" colour="muted" style={styles.creditText}>
+            {credit.text}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colours }) => ({
+  map: { ...StyleSheet.absoluteFill, backgroundColor: colours.field },
+  uncovered: { position: "absolute", alignItems: "center", justifyContent: "center", pointerEvents: "box-none" },
+  credit: {
+    position: "absolute",
+    right: 0,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 4,
+    maxWidth: "96%",
+    margin: 6,
+    paddingHorizontal: 5,
+    paddingVertical: 2,
+    borderRadius: 5,
+    backgroundColor: colours.card,
+    pointerEvents: "none",
+  },
+  creditText: { flexShrink: 1, fontSize: 10 },
+  logo: { width: 16, height: 16 },
+}));
