@@ -1,0 +1,42 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { createDeviceLocation } from "@/services/location/deviceLocation";
+import { createControlledServices } from "../controls/controlledServices";
+import { createStoredControls } from "../controls/storedControls";
+import { createBrowserBusData } from "../database/browserBusData";
+import { createBrowserMap } from "../map/browserMap";
+import { BUNDLED_DATABASE_PATH, PREVIEW_CONFIG_ID, type PreviewConfig } from "../server/protocol";
+import { createTestStore } from "../store/testStore";
+import { createBrowserConnectivity } from "./browserConnectivity";
+import type { Preview } from "./PreviewShell";
+
+export function createPreview(): Preview {
+  const config: PreviewConfig = JSON.parse(document.getElementById(PREVIEW_CONFIG_ID)?.textContent ?? "");
+  const serverUrl = window.location.origin;
+  const controls = createStoredControls();
+  const map = createBrowserMap(serverUrl);
+  const busData = createBrowserBusData({ databaseUrl: serverUrl + BUNDLED_DATABASE_PATH, version: config.bundled });
+  return {
+    config,
+    controls,
+    onReset: () => void AsyncStorage.clear().then(() => window.location.assign("/")),
+    services: {
+      ...createControlledServices({
+        controls,
+        serverUrl,
+        fetch,
+        location: createDeviceLocation(),
+        connectivity: createBrowserConnectivity(),
+      }),
+      // A phone holds all of its map. The catalogue is the last thing that a first screen asks for, so load it then.
+      busData: {
+        ...busData,
+        getCatalogue: () => busData.getCatalogue().finally(() => void map.preload().catch(() => {})),
+      },
+      map,
+      storage: AsyncStorage,
+      // A browser has no secure store.
+      secrets: AsyncStorage,
+      entitlements: createTestStore(controls),
+    },
+  };
+}
