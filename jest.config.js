@@ -3,10 +3,13 @@ const expoPreset = require("jest-expo/jest-preset");
 /** Folders whose code needs no React Native, and so is tested in plain Node. */
 const NODE_FOLDERS = ["src/domain", "tools", "plugins", "dev/sample", "dev/server", "dev/commands"];
 
+/** Packages that ship only as ES modules. */
+const MODULE_PACKAGES = "immer|react-redux|@reduxjs|flatbush|flatqueue|tinyqueue";
+
 const node = {
   testEnvironment: "node",
   transform: { "\\.[jt]sx?$": ["babel-jest", { presets: ["babel-preset-expo"] }] },
-  transformIgnorePatterns: ["/node_modules/(?!(expo/virtual|flatbush|flatqueue|tinyqueue)/)"],
+  transformIgnorePatterns: [`/node_modules/(?!(expo/virtual|${MODULE_PACKAGES})/)`],
   moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1" },
 };
 
@@ -27,7 +30,7 @@ module.exports = {
       testPathIgnorePatterns: NODE_FOLDERS.map((folder) => `<rootDir>/${folder}/`),
       setupFiles: ["react-native-gesture-handler/jestSetup", "./test/support/nativeMocks.ts"],
       transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
-        pattern.replace("(?!(", "(?!(immer|react-redux|@reduxjs|"),
+        pattern.replace("(?!(", `(?!(${MODULE_PACKAGES}|`),
       ),
     },
     {
