@@ -1,7 +1,9 @@
-import { DomUtil, type Map as LeafletMap, type Point, type ZoomAnimEvent } from "leaflet";
+import type { Map as LeafletMap, Point, ZoomAnimEvent } from "leaflet";
 import { memo, type MouseEvent, type ReactNode, useCallback, useEffect, useRef } from "react";
 import { createPortal } from "react-dom";
-import type { LatLon } from "@/domain/geo";
+import { CITY_CENTRE } from "@/domain/geo";
+import { MAX_ZOOM } from "@/domain/map/camera";
+import { project } from "@/domain/map/mercator";
 import type { MapMarker } from "@/domain/map/surface";
 import { MarkerContent } from "@/services/map/MarkerContent";
 import { toLatLng } from "./latLng";
@@ -11,8 +13,15 @@ interface Props {
   markers: readonly MapMarker<ReactNode>[];
 }
 
-/** All markers share one portal: React listens for every kind of event on each, which is slow with one for each marker. */
+const ORIGIN = project(CITY_CENTRE, MAX_ZOOM);
+
+/**
+ * One portal holds every marker, since React attaches all its listeners to each portal. A marker knows
+ * only its offset from the city centre; map.css places it from where that is on screen.
+ */
 export function LeafletMarkers({ map, markers }: Props): ReactNode {
+  const follow = useCallback((layer: HTMLDivElement) => followZoom(layer, map), [map]);
+
   const hasDragged = useRef(false);
   useEffect(() => {
     const events = { dragstart: (): boolean => (hasDragged.current = true) };
@@ -25,39 +34,23 @@ export function LeafletMarkers({ map, markers }: Props): ReactNode {
     if (hasDragged.current && click.detail > 0) click.stopPropagation();
   };
 
-  const pane = map.getPane("markerPane");
-  return (
-    pane &&
-    createPortal(
-      <div onPointerDown={() => (hasDragged.current = false)} onClickCapture={ignoreAfterDrag}>
-        {markers.map((marker) => (
-          <Marker key={marker.id} map={map} marker={marker} />
-        ))}
-      </div>,
-      pane,
-    )
+  return createPortal(
+    <div ref={follow} onPointerDown={() => (hasDragged.current = false)} onClickCapture={ignoreAfterDrag}>
+      {markers.map((marker) => (
+        <Marker key={marker.id} {...marker} />
+      ))}
+    </div>,
+    map.getPanes().markerPane,
   );
 }
 
-const Marker = memo(function Marker({ map, marker }: { map: LeafletMap; marker: MapMarker<ReactNode> }): ReactNode {
-  const {
-    position: { lat, lon },
-    size,
-    anchor,
-    zIndex,
-    label,
-    onPress,
-    look,
-    content,
-  } = marker;
-  const pin = useCallback(
-    (element: HTMLElement | null) => (element ? keepAt(element, { lat, lon }, map) : undefined),
-    [map, lat, lon],
-  );
+const Marker = memo(function Marker(marker: MapMarker<ReactNode>): ReactNode {
+  const { position, size, anchor, zIndex, label, onPress, look, content } = marker;
+  const { x, y } = project(position, MAX_ZOOM);
+  const offset = { "--x": `${x - ORIGIN.x}px`, "--y": `${y - ORIGIN.y}px` };
   const shared = {
-    ref: pin,
     className: "map-marker leaflet-zoom-animated",
-    style: { ...size, zIndex, left: -anchor.x * size.width, top: -anchor.y * size.height },
+    style: { ...size, ...offset, zIndex, left: -anchor.x * size.width, top: -anchor.y * size.height },
     "aria-label": label ?? undefined,
     children: <MarkerContent look={look}>{content}</MarkerContent>,
   };
@@ -65,21 +58,22 @@ const Marker = memo(function Marker({ map, marker }: { map: LeafletMap; marker: 
   return <div {...shared} role="img" aria-hidden={label === null} />;
 });
 
-/** Holds an element over a place, until the returned function is called. */
-function keepAt(element: HTMLElement, position: LatLon, map: LeafletMap): () => void {
-  const latLng = toLatLng(position);
-  const moveTo = (point: Point): void =>
-    DomUtil.setPosition(element, point.multiplyBy(devicePixelRatio).round().divideBy(devicePixelRatio));
-  const place = (): void => moveTo(map.project(latLng).subtract(map.getPixelOrigin()));
-  const events = {
-    zoom: place,
-    viewreset: place,
-    zoomanim: ({ center, zoom }: ZoomAnimEvent): void => {
-      const middle = map.containerPointToLayerPoint(map.getSize().divideBy(2));
-      moveTo(map.project(latLng, zoom).subtract(map.project(center, zoom)).add(middle));
-    },
+function followZoom({ style }: HTMLElement, map: LeafletMap): () => void {
+  const setView = (zoom: number, pixelOrigin: Point): void => {
+    const { x, y } = map.project(toLatLng(CITY_CENTRE), zoom).subtract(pixelOrigin);
+    style.setProperty("--origin-x", `${x}px`);
+    style.setProperty("--origin-y", `${y}px`);
+    style.setProperty("--scale", String(2 ** (zoom - MAX_ZOOM)));
+    style.setProperty("--pixel", `${1 / devicePixelRatio}px`);
   };
-  place();
+  const catchUp = (): void => setView(map.getZoom(), map.getPixelOrigin());
+  const events = {
+    zoom: catchUp,
+    viewreset: catchUp,
+    zoomanim: ({ center, zoom }: ZoomAnimEvent): void =>
+      setView(zoom, map.project(center, zoom).subtract(map.containerPointToLayerPoint(map.getSize().divideBy(2)))),
+  };
+  catchUp();
   map.on(events);
   return () => void map.off(events);
 }

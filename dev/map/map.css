@@ -8,8 +8,9 @@ div.map-surface {
 
 .map-tile {
   overflow: hidden;
-  /* At a fractional zoom two tiles share an edge pixel; adding their halves leaves no seam. */
-  mix-blend-mode: plus-lighter;
+  /* At a fractional zoom an edge falls between pixels, where a slight overlap leaves no seam. */
+  width: 256.5px !important;
+  height: 256.5px !important;
 }
 
 .map-tile img {
@@ -30,6 +31,10 @@ div.map-surface {
   background: none;
   pointer-events: none;
   contain: layout size;
+  transform: translate(
+    round(var(--origin-x) + var(--x) * var(--scale), var(--pixel)),
+    round(var(--origin-y) + var(--y) * var(--scale), var(--pixel))
+  );
 }
 
 button.map-marker {

@@ -11,7 +11,7 @@ import type { TileMaker } from "./tileMaker";
 
 export const ONEMAP_TILE_PIXELS = 256;
 
-const ONEMAP_MIN_ZOOM = 11;
+export const ONEMAP_MIN_ZOOM = 11;
 /** Its tile at zoom 11 is mostly sea. */
 const SINGAPORE_STRAIT = { lat: 1.2, lon: 103.8 };
 const QUARTERS = [

@@ -15,6 +15,7 @@ import {
   drawSea,
   fadeDetail,
   onLand,
+  onSea,
 } from "./ground";
 import { drawImagery, loadImagery } from "./imagery";
 import { PALETTES } from "./palettes";
@@ -23,6 +24,8 @@ import { drawRail, drawRoads } from "./transport";
 
 /** The imagery is coarse, so a wash of mapped woods and buildings gives it back their outlines. */
 const OPACITY_OVER_IMAGERY = 0.35;
+/** Enough to give the water depth, and too little to show where the picture ends. */
+const IMAGERY_OPACITY_AT_SEA = 0.3;
 
 /** Draws the four styles from a source folder's vector layers. */
 export function drawnTiles(source: SourceFolder): TileMaker {
@@ -45,9 +48,10 @@ export function drawnTiles(source: SourceFolder): TileMaker {
     drawRoads(sheet);
     drawRail(sheet);
     fadeDetail(sheet, extent);
-    drawSea(sheet);
+    if (imagery) onSea(sheet, IMAGERY_OPACITY_AT_SEA, () => drawImagery(sheet, imagery));
+    onSea(sheet, 1, () => drawSea(sheet));
     drawLabels(sheet, labelsAt(address.z));
 
-    return encodeTile(sheet.context.getImageData(0, 0, DRAWN_TILE_PIXELS, DRAWN_TILE_PIXELS).data, style);
+    return encodeTile(sheet.context.getImageData(0, 0, DRAWN_TILE_PIXELS, DRAWN_TILE_PIXELS).data, style, address.z);
   };
 }

@@ -5,32 +5,49 @@ import { DRAWN_TILE_PIXELS } from "@/domain/map/tile";
 import { type Channels, channelsOf, colourDistance, mix } from "./colour";
 import { type Palette, PALETTES, trackColour } from "./palettes";
 
-export const JPEG_OPTIONS = { quality: 50 };
+const JPEG = { quality: 48, quantisationTable: 3, overshootDeringing: true };
+/** Hard squeezing takes several times as long. It pays only on the close zooms, which are most of a pack. */
+const SQUEEZE_FROM_ZOOM = 14;
 
 /** An in-between shade any closer than this to another adds bytes but no smoothness. */
-const SMALLEST_STEP = 6;
+const SMALLEST_STEP = 8;
 
-export function encodeTile(pixels: Uint8ClampedArray, style: MapStyle): Promise<Buffer> {
+export function encodeTile(pixels: Uint8ClampedArray, style: MapStyle, zoom: number): Promise<Buffer> {
   const raw = { width: DRAWN_TILE_PIXELS, height: DRAWN_TILE_PIXELS, channels: 4 } as const;
-  if (style === "satellite") return sharp(pixels, { raw }).removeAlpha().jpeg(JPEG_OPTIONS).toBuffer();
-  snapToShades(pixels, style);
-  return sharp(pixels, { raw }).png({ palette: true, dither: 0, effort: 3, compressionLevel: 9 }).toBuffer();
+  const isSqueezed = zoom >= SQUEEZE_FROM_ZOOM;
+  if (style === "satellite") {
+    return sharp(pixels, { raw })
+      .removeAlpha()
+      .jpeg({ ...JPEG, trellisQuantisation: isSqueezed })
+      .toBuffer();
+  }
+  // Sixteen shades or fewer fit two pixels to a byte.
+  const colours = snapToShades(pixels, style) <= 16 ? 16 : 256;
+  return sharp(pixels, { raw })
+    .png({ colours, dither: 0, effort: 3, compressionLevel: isSqueezed ? 9 : 6 })
+    .toBuffer();
 }
 
 /**
  * Holds every tile of a style to the same few shades. That makes them small, and unlike choosing colours tile by tile
- * it shifts no flat colour at a tile's edge and loses no small badge.
+ * it shifts no flat colour at a tile's edge and loses no small badge. Returns how many shades it used.
  */
-function snapToShades(pixels: Uint8ClampedArray, style: MapStyle): void {
+function snapToShades(pixels: Uint8ClampedArray, style: MapStyle): number {
   const nearestShade = shadeFinder(style);
   const words = new Int32Array(pixels.buffer, pixels.byteOffset, pixels.length / 4);
+  const used = new Set<number>();
   let lastPixel = 0;
   let shade = 0;
-  words.forEach((pixel, position) => {
-    if (pixel !== lastPixel) shade = nearestShade(pixel);
-    lastPixel = pixel;
+  for (let position = 0; position < words.length; position++) {
+    const pixel = words[position] ?? 0;
+    if (pixel !== lastPixel) {
+      lastPixel = pixel;
+      shade = nearestShade(pixel);
+      used.add(shade);
+    }
     words[position] = shade;
-  });
+  }
+  return used.size;
 }
 
 /** Pixels are RGBA bytes read as one little-endian word. */
@@ -51,7 +68,7 @@ function shadesOf(palette: Palette): Channels[] {
   const surfaces = [...Object.values(ground), ...Object.values(paving), ...tracks];
   const lettering = [...Object.values(ink), ...Object.values(rail)];
   const blends = [
-    ...lettering.flatMap((colour) => [0.25, 0.5, 0.75].map((fraction) => mix(halo, colour, fraction))),
+    ...lettering.flatMap((colour) => [1 / 3, 2 / 3].map((fraction) => mix(halo, colour, fraction))),
     ...surfaces.map((colour) => mix(ground.land, colour, 0.5)),
     mix(ground.water, ground.wood, 0.5),
   ];

@@ -28,7 +28,7 @@ const COVERS: readonly Cover[] = [
 ];
 
 /** In square points. */
-const SMALLEST = { island: 0.5, cover: 24, water: 12, building: 14 };
+const SMALLEST = { island: 0.5, cover: 24, water: 12, building: 30 };
 /** In square points at zoom 16, where anything smaller is a swimming pool. */
 const SMALLEST_POND = 300;
 
@@ -39,7 +39,7 @@ const TAXIWAY_WIDTHS: ByZoom = [0, 0, 0, 0.5, 1, 2, 4, 8];
 const BUILDINGS_FROM_ZOOM = 15;
 const EDGE_FADE_METRES = 7000;
 
-/** The source's land inside `extent`, and the coarse land around it. The sea is left clear, for `drawSea`. */
+/** The source's land inside `extent`, and the coarse land around it. The sea is left clear. */
 export function drawLand(sheet: Sheet, extent: Box): void {
   const { context, palette } = sheet;
   const { left, top, right, bottom } = boxOnSheet(sheet, extent);
@@ -51,14 +51,22 @@ export function drawLand(sheet: Sheet, extent: Box): void {
   fillAreas(sheet, sheet.features("land"), palette.ground.land, SMALLEST.island);
 }
 
-/** Runs `draw` so that it marks only what is already drawn, which keeps it off the sea. */
-export function onLand({ context }: Sheet, opacity: number, draw: () => void): void {
-  context.save();
-  context.globalCompositeOperation = "source-atop";
-  context.globalAlpha = opacity;
-  draw();
-  context.restore();
+type Compositor = (sheet: Sheet, opacity: number, draw: () => void) => void;
+
+function compositing(operation: "source-atop" | "destination-over"): Compositor {
+  return ({ context }, opacity, draw) => {
+    context.save();
+    context.globalCompositeOperation = operation;
+    context.globalAlpha = opacity;
+    draw();
+    context.restore();
+  };
 }
+
+/** Draws only over what is there already. */
+export const onLand = compositing("source-atop");
+/** Draws only where the sheet is still clear. */
+export const onSea = compositing("destination-over");
 
 export function drawCover(sheet: Sheet): void {
   for (const { layer, classes, ground, fromZoom } of COVERS) {
@@ -93,10 +101,7 @@ export function fadeDetail(sheet: Sheet, extent: Box): void {
   onLand(sheet, 1, () => fadeEdges(sheet.context, boxOnSheet(sheet, extent), width, sheet.palette.ground.land));
 }
 
-/** Fills whatever is still clear. */
 export function drawSea({ context, palette }: Sheet): void {
-  context.globalCompositeOperation = "destination-over";
   context.fillStyle = palette.ground.water;
   context.fillRect(0, 0, TILE_POINTS, TILE_POINTS);
-  context.globalCompositeOperation = "source-over";
 }

@@ -22,7 +22,7 @@ const boundsSchema = z.object({ west: z.number(), south: z.number(), east: z.num
 const GAIN = [0.5, 0.51, 0.48];
 const LIFT = [16, 27, 18];
 /** The share of the picture's height over which each edge fades away. */
-const FEATHER = 0.07;
+const FEATHER = 0.05;
 
 /** The source's satellite picture, toned and with soft edges, or null if it has none. */
 export async function loadImagery(source: SourceFolder): Promise<Imagery | null> {

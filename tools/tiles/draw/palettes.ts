@@ -3,8 +3,8 @@ import { mix } from "./colour";
 
 export type Ground =
   "land" | "water" | "park" | "wood" | "sand" | "campus" | "hospital" | "works" | "runway" | "building";
-export type Paving = "expressway" | "expresswayEdge" | "main" | "street" | "edge" | "tunnel";
-export type Ink = "place" | "district" | "road" | "water" | "park" | "landmark" | "hospital";
+export type Paving = "expressway" | "main" | "street" | "tunnel";
+export type Ink = "place" | "district" | "road" | "water" | "park" | "landmark" | "hospital" | "shield";
 export type RailLine = "red" | "green" | "purple" | "yellow" | "blue" | "brown" | "grey";
 
 /** Every colour is opaque, as #RRGGBB. */
@@ -15,8 +15,10 @@ export interface Palette {
   rail: Record<RailLine, string>;
   /** Surrounds lettering, and letters the station codes. */
   halo: string;
-  /** Whether roads are outlined. */
-  hasEdges: boolean;
+  /** The outlines of those roads that have one. */
+  edges: Partial<Record<Paving, string>>;
+  /** Under 1, roads are drawn narrower and hide less of the ground. */
+  roadScale: number;
 }
 
 const RAIL_ON_DARK: Palette["rail"] = {
@@ -29,38 +31,32 @@ const RAIL_ON_DARK: Palette["rail"] = {
   grey: "#9AA79C",
 };
 
-const RAIL_GREY = "#646A73";
+const SLATE = "#5F656E";
 
 export const PALETTES: Record<MapStyle, Palette> = {
   default: {
     ground: {
-      land: "#F3F1EC",
+      land: "#F2F0EA",
       water: "#AED7F2",
       park: "#D5EAC8",
       wood: "#C2E0B6",
-      sand: "#F4ECD3",
-      campus: "#F4ECD3",
+      sand: "#F3EBD5",
+      campus: "#F3EBD5",
       hospital: "#F7E4E1",
-      works: "#EAE9E9",
+      works: "#E9E7E2",
       runway: "#D5D7DE",
-      building: "#E1DDD5",
+      building: "#E0DCD4",
     },
-    paving: {
-      expressway: "#FBE3A6",
-      expresswayEdge: "#E8C77E",
-      main: "#FFFFFF",
-      street: "#FFFFFF",
-      edge: "#E1DDD5",
-      tunnel: "#F4ECD3",
-    },
+    paving: { expressway: "#FBE3A6", main: "#FFFFFF", street: "#FFFFFF", tunnel: "#F3EBD5" },
     ink: {
-      place: "#363C46",
+      place: "#404651",
       district: "#676D77",
       road: "#676D77",
       water: "#36699A",
       park: "#3C7340",
       landmark: "#7D674E",
       hospital: "#AD4F4A",
+      shield: "#A98538",
     },
     rail: {
       red: "#D42E12",
@@ -72,88 +68,71 @@ export const PALETTES: Record<MapStyle, Palette> = {
       grey: "#687A6B",
     },
     halo: "#FFFFFF",
-    hasEdges: true,
+    edges: { expressway: "#E8C77E", main: "#E0DCD4", street: "#E0DCD4" },
+    roadScale: 1,
   },
   night: {
     ground: {
-      land: "#1A1F27",
-      water: "#0C1A2B",
-      park: "#192B25",
-      wood: "#192B25",
-      sand: "#1A1F27",
-      campus: "#1A1F27",
-      hospital: "#1A1F27",
-      works: "#1A1F27",
-      runway: "#313946",
-      building: "#242A34",
+      land: "#212731",
+      water: "#0B1829",
+      park: "#1E332B",
+      wood: "#1E332B",
+      sand: "#212731",
+      campus: "#212731",
+      hospital: "#212731",
+      works: "#212731",
+      runway: "#38414E",
+      building: "#2B323D",
     },
-    paving: {
-      expressway: "#58606E",
-      expresswayEdge: "#1A1F27",
-      main: "#3F4857",
-      street: "#313946",
-      edge: "#1A1F27",
-      tunnel: "#242A34",
-    },
+    paving: { expressway: "#5F6773", main: "#46505F", street: "#38414E", tunnel: "#2B323D" },
     ink: {
       place: "#D5DAE2",
-      district: "#9EA7B4",
-      road: "#9EA7B4",
+      district: "#A5AEBA",
+      road: "#A5AEBA",
       water: "#6E9CCB",
-      park: "#76AE8B",
-      landmark: "#9EA7B4",
+      park: "#7DB592",
+      landmark: "#A5AEBA",
       hospital: "#D8908A",
+      shield: "#8A93A0",
     },
     rail: RAIL_ON_DARK,
-    halo: "#1A1F27",
-    hasEdges: false,
+    halo: "#212731",
+    edges: {},
+    roadScale: 1,
   },
   grey: {
     ground: {
-      land: "#EDEEF0",
-      water: "#C8CCD2",
-      park: "#E2E4E6",
-      wood: "#E2E4E6",
-      sand: "#EDEEF0",
-      campus: "#EDEEF0",
-      hospital: "#EDEEF0",
-      works: "#EDEEF0",
-      runway: "#D9DBDF",
-      building: "#D9DBDF",
+      land: "#EAEBED",
+      water: "#BEC3CA",
+      park: "#D6D9DA",
+      wood: "#D6D9DA",
+      sand: "#EAEBED",
+      campus: "#EAEBED",
+      hospital: "#EAEBED",
+      works: "#EAEBED",
+      runway: "#D6D9DA",
+      building: "#DBDDE0",
     },
-    paving: {
-      expressway: "#FFFFFF",
-      expresswayEdge: "#EDEEF0",
-      main: "#FFFFFF",
-      street: "#FFFFFF",
-      edge: "#EDEEF0",
-      tunnel: "#E2E4E6",
-    },
+    paving: { expressway: "#FFFFFF", main: "#FFFFFF", street: "#FFFFFF", tunnel: "#F5F5F6" },
     ink: {
       place: "#3B4048",
-      district: RAIL_GREY,
-      road: RAIL_GREY,
-      water: RAIL_GREY,
-      park: RAIL_GREY,
-      landmark: RAIL_GREY,
-      hospital: RAIL_GREY,
+      district: SLATE,
+      road: SLATE,
+      water: SLATE,
+      park: SLATE,
+      landmark: SLATE,
+      hospital: SLATE,
+      shield: "#7C8085",
     },
-    rail: {
-      red: RAIL_GREY,
-      green: RAIL_GREY,
-      purple: RAIL_GREY,
-      yellow: RAIL_GREY,
-      blue: RAIL_GREY,
-      brown: RAIL_GREY,
-      grey: RAIL_GREY,
-    },
+    rail: { red: SLATE, green: SLATE, purple: SLATE, yellow: SLATE, blue: SLATE, brown: SLATE, grey: SLATE },
     halo: "#FFFFFF",
-    hasEdges: false,
+    edges: { expressway: "#BEC3CA" },
+    roadScale: 1,
   },
   satellite: {
     ground: {
-      land: "#39452F",
-      water: "#0F3550",
+      land: "#434D3A",
+      water: "#10354E",
       park: "#3B5733",
       wood: "#223F24",
       sand: "#7A745C",
@@ -161,28 +140,23 @@ export const PALETTES: Record<MapStyle, Palette> = {
       hospital: "#5A5B50",
       works: "#6A6A62",
       runway: "#55585A",
-      building: "#A8A59D",
+      building: "#B4B0A8",
     },
-    paving: {
-      expressway: "#CDB67C",
-      expresswayEdge: "#39452F",
-      main: "#A9A89F",
-      street: "#8C8D86",
-      edge: "#39452F",
-      tunnel: "#6C6A5B",
-    },
+    paving: { expressway: "#CDB67C", main: "#A3A39A", street: "#8C8D86", tunnel: "#6C6A5B" },
     ink: {
       place: "#FFFFFF",
-      district: "#FFFFFF",
-      road: "#FFFFFF",
+      district: "#E4E6E4",
+      road: "#E4E6E4",
       water: "#B5DBFA",
       park: "#CBEFC4",
-      landmark: "#FFFFFF",
+      landmark: "#E4E6E4",
       hospital: "#FFD2CC",
+      shield: "#CDB67C",
     },
     rail: RAIL_ON_DARK,
-    halo: "#22272A",
-    hasEdges: false,
+    halo: "#262C2B",
+    edges: {},
+    roadScale: 0.65,
   },
 };
 

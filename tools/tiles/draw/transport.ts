@@ -15,15 +15,15 @@ const ROAD_RANKS = [
 ] as const;
 export type RoadRank = (typeof ROAD_RANKS)[number];
 
-const ROADS: Record<RoadRank, { paving: Paving; edge: Paving | null; widths: ByZoom }> = {
-  footbridge: { paving: "street", edge: null, widths: [0, 0, 0, 0, 0, 0, 0, 1.2] },
-  driveway: { paving: "street", edge: null, widths: [0, 0, 0, 0, 0, 0, 0, 1.5] },
-  lane: { paving: "street", edge: null, widths: [0, 0, 0, 0, 0, 0, 1, 2] },
-  street: { paving: "street", edge: "edge", widths: [0, 0, 0, 0, 0.6, 1.2, 2.2, 4] },
-  slipRoad: { paving: "expressway", edge: "expresswayEdge", widths: [0, 0, 0, 0, 0.8, 1.3, 2.2, 3.6] },
-  avenue: { paving: "main", edge: "edge", widths: [0, 0, 0.5, 0.8, 1.3, 2.1, 3.2, 5.5] },
-  arterial: { paving: "main", edge: "edge", widths: [0, 0.5, 0.8, 1.3, 1.9, 2.7, 4, 6.5] },
-  expressway: { paving: "expressway", edge: "expresswayEdge", widths: [0.6, 0.8, 1.2, 1.7, 2.2, 3, 4.4, 7] },
+const ROADS: Record<RoadRank, { paving: Paving; widths: ByZoom }> = {
+  footbridge: { paving: "street", widths: [0, 0, 0, 0, 0, 0, 0, 1.2] },
+  driveway: { paving: "street", widths: [0, 0, 0, 0, 0, 0, 0, 1.5] },
+  lane: { paving: "street", widths: [0, 0, 0, 0, 0, 0, 0, 2] },
+  street: { paving: "street", widths: [0, 0, 0, 0, 0.6, 1.2, 2, 4] },
+  slipRoad: { paving: "expressway", widths: [0, 0, 0, 0, 0.8, 1.3, 2.2, 3.6] },
+  avenue: { paving: "main", widths: [0, 0, 0.5, 0.8, 1.3, 2.1, 3.2, 5.5] },
+  arterial: { paving: "main", widths: [0, 0.5, 0.8, 1.3, 2.1, 2.7, 4, 6.5] },
+  expressway: { paving: "expressway", widths: [0.6, 0.8, 1.2, 1.7, 2.2, 3, 4.4, 7] },
 };
 
 const RANK_OF_CLASS: Record<string, RoadRank> = {
@@ -40,7 +40,7 @@ const RANK_OF_CLASS: Record<string, RoadRank> = {
 
 const EDGE_WIDTH = 0.5;
 /** An outline would swamp a narrower road. Expressways have one at any width. */
-const NARROWEST_EDGED = 1.8;
+const NARROWEST_EDGED = 2.1;
 const TRACK_WIDTHS: ByZoom = [0, 0, 0.7, 0.9, 1.1, 1.3, 1.5, 1.8];
 
 /** Null for what the map leaves out: footpaths and tracks, and minor roads underground. */
@@ -54,8 +54,8 @@ export function roadRank({ class: roadClass, ramp, brunnel, service }: Propertie
 
 export function drawRoads(sheet: Sheet): void {
   const { palette, zoom } = sheet;
-  const showsStreets = atZoom(ROADS.street.widths, zoom) > 0;
-  const roads = [...sheet.features("roads"), ...(showsStreets ? sheet.features("unmapped-roads") : [])];
+  const widthOf = (rank: RoadRank): number => atZoom(ROADS[rank].widths, zoom) * palette.roadScale;
+  const roads = [...sheet.features("roads"), ...(widthOf("street") > 0 ? sheet.features("unmapped-roads") : [])];
   const tunnels: Feature[] = [];
   const groups = new Map(ROAD_RANKS.map((rank): [RoadRank, Feature[]] => [rank, []]));
   for (const road of roads) {
@@ -66,18 +66,15 @@ export function drawRoads(sheet: Sheet): void {
     else if (rank === "expressway") tunnels.push(road);
   }
 
-  strokeLines(sheet, tunnels, palette.paving.tunnel, atZoom(ROADS.expressway.widths, zoom));
+  strokeLines(sheet, tunnels, palette.paving.tunnel, widthOf("expressway"));
   // Every outline goes down before any surface, so that roads join cleanly.
-  for (const [rank, lines] of palette.hasEdges ? groups : []) {
-    const { edge, widths } = ROADS[rank];
-    const width = atZoom(widths, zoom);
-    const isWideEnough = width >= NARROWEST_EDGED || rank === "expressway";
-    if (edge && isWideEnough)
-      strokeLines(sheet, lines, palette.paving[edge], width + 2 * Math.min(EDGE_WIDTH, width / 4));
-  }
   for (const [rank, lines] of groups) {
-    strokeLines(sheet, lines, palette.paving[ROADS[rank].paving], atZoom(ROADS[rank].widths, zoom));
+    const edge = palette.edges[ROADS[rank].paving];
+    const width = widthOf(rank);
+    const isWideEnough = width >= NARROWEST_EDGED || rank === "expressway";
+    if (edge && isWideEnough) strokeLines(sheet, lines, edge, width + 2 * Math.min(EDGE_WIDTH, width / 4));
   }
+  for (const [rank, lines] of groups) strokeLines(sheet, lines, palette.paving[ROADS[rank].paving], widthOf(rank));
 }
 
 export function drawRail(sheet: Sheet): void {

@@ -39,7 +39,7 @@ export function shieldLabels(layers: Layers, zoom: number): Label[] {
   if (zoom < SHIELDS_FROM_ZOOM) return [];
   const roads = wholeRoads(layers, ["expressway"], zoom, ({ ref }) => (EXPRESSWAY_INITIALS.test(ref) ? ref : ""));
   return roads.flatMap(({ name, path }) => {
-    const shield = badge([{ text: name, colour: (palette) => palette.ink.landmark }], LETTERED_BADGE_HEIGHT);
+    const shield = badge([{ text: name, colour: (palette) => palette.ink.shield }], LETTERED_BADGE_HEIGHT);
     return resample(path, SHIELD_TRY_EVERY)
       .slice(1)
       .map((anchor) => ({ ...symbolLabel(name, anchor, shield), spacing: SHIELD_SPACING }));
