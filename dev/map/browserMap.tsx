@@ -1,6 +1,7 @@
 import { lazy, type ReactNode } from "react";
 import { MAP_STYLES } from "@/domain/map/mapStyle";
 import type { MapService, MapSurfaceProps } from "@/services/map/MapService";
+import { packDetails } from "@/services/map/packDetails";
 import { createTileStore } from "./tileStore";
 
 export interface BrowserMap extends MapService {
@@ -23,11 +24,7 @@ export function createBrowserMap(serverUrl: string): BrowserMap {
 
   return {
     Surface: lazy(loadSurface),
-    getCredit: async (style) => (await store.header(style)).credit,
-    getThumbnail: async (style) => {
-      const { thumbnailUri } = await store.header(style);
-      return thumbnailUri ? { uri: thumbnailUri } : null;
-    },
+    ...packDetails(store.header),
     preload: async () => {
       await loadSurface();
       // One at a time, since each holds a connection while the server draws it.

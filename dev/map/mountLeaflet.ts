@@ -1,6 +1,13 @@
 import { Map as LeafletMap, SVG } from "leaflet";
-import { isWithin, SERVICE_AREA } from "@/domain/geo";
-import { clampCamera, MAX_ZOOM, MIN_ZOOM, type Size, viewportShowing, visibleBounds } from "@/domain/map/camera";
+import {
+  clampCamera,
+  isWithinLimits,
+  MAX_ZOOM,
+  MIN_ZOOM,
+  type Size,
+  viewportShowing,
+  visibleBounds,
+} from "@/domain/map/camera";
 import type { CameraMove, MapHandle, MapScene } from "@/domain/map/surface";
 import { fromLatLng } from "./latLng";
 
@@ -58,7 +65,7 @@ export function mountLeaflet(container: HTMLElement, scene: () => MapScene<unkno
     const bounds = { south: shown.getSouth(), west: shown.getWest(), north: shown.getNorth(), east: shown.getEast() };
     const viewport = viewportShowing(bounds, size(), scene().padding);
     scene().onViewportChange(viewport, isByRider);
-    if (isByRider && !isWithin(viewport.centre, SERVICE_AREA)) show({ centre: viewport.centre, isAnimated: true });
+    if (isByRider && !isWithinLimits(viewport)) show({ centre: viewport.centre, isAnimated: true });
   };
 
   // A move that another cuts short also ends, so a report waits a moment to see whether the map is really at rest.

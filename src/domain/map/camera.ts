@@ -1,4 +1,4 @@
-import { type Bounds, type LatLon, SERVICE_AREA } from "../geo";
+import { type Bounds, isWithin, type LatLon, SERVICE_AREA } from "../geo";
 import { type Point, project, unproject } from "./mercator";
 
 /** Zoom is the slippy-map kind: the world is 256 × 2^zoom points wide. */
@@ -37,6 +37,10 @@ const FIT_MARGIN = 24;
 
 export function clampZoom(zoom: number): number {
   return clamp(zoom, MIN_ZOOM, MAX_ZOOM);
+}
+
+export function isWithinLimits({ centre, zoom }: Camera): boolean {
+  return isWithin(centre, SERVICE_AREA) && zoom === clampZoom(zoom);
 }
 
 /** The nearest camera that stays over Singapore and within the zoom limits. */
