@@ -6,6 +6,14 @@ const NODE_FOLDERS = ["src/domain", "tools", "plugins", "dev/sample", "dev/serve
 /** Packages that ship only as ES modules. */
 const MODULE_PACKAGES = "immer|react-redux|@reduxjs|flatbush|flatqueue|tinyqueue";
 
+/** Jest has no `import()` of its own without an experimental flag. */
+const transform = {
+  "\\.[jt]sx?$": [
+    "babel-jest",
+    { ...expoPreset.transform["\\.[jt]sx?$"][1], plugins: ["@babel/plugin-transform-dynamic-import"] },
+  ],
+};
+
 const node = {
   testEnvironment: "node",
   transform: { "\\.[jt]sx?$": ["babel-jest", { presets: ["babel-preset-expo"] }] },
@@ -25,6 +33,7 @@ module.exports = {
     {
       displayName: "app",
       preset: "jest-expo",
+      transform,
       roots: ["src", "dev"],
       testMatch: ["**/*.test.{ts,tsx}"],
       testPathIgnorePatterns: NODE_FOLDERS.map((folder) => `<rootDir>/${folder}/`),
