@@ -1,7 +1,7 @@
 // `npm run data`: builds the database and full tile packs that a release bundles, and the zip to publish.
 import path from "node:path";
 import { resolveSource } from "../../dev/sample/sampleSource";
-import { builtDataset, listDatasetDates, newestDataset } from "../dataset/builtDataset";
+import { oldestAndNewest } from "../dataset/builtDataset";
 import { writePhoneDatabase } from "../dataset/phoneDatabase";
 import { publishZip } from "../dataset/publishZip";
 import { describeLineQuality } from "../lines/lineQuality";
@@ -14,13 +14,12 @@ runCommand(async () => {
   const source = await resolveSource();
   console.log(`Source: ${describeSource(source)}`);
 
-  for (const date of listDatasetDates(source)) {
-    const { version, lineQuality } = await builtDataset(source, date);
-    console.log(`${date}: ${version.stopCount} stops, ${version.serviceCount} services`);
+  const [oldest, newest] = await oldestAndNewest(source);
+  for (const { version, lineQuality } of new Set([oldest, newest])) {
+    console.log(`${version.datasetDate}: ${version.stopCount} stops, ${version.serviceCount} services`);
     for (const line of describeLineQuality(lineQuality)) console.log(`  ${line}`);
   }
 
-  const newest = await newestDataset(source);
   const zip = await publishZip(source, newest.zipFile, path.join(PROJECT_ROOT, "build"));
   console.log(`Dataset zip: ${path.relative(PROJECT_ROOT, zip)}`);
 

@@ -1,19 +1,15 @@
+import { execFile } from "node:child_process";
 import { existsSync, readdirSync } from "node:fs";
-import { readFile, writeFile } from "node:fs/promises";
+import { readFile } from "node:fs/promises";
 import path from "node:path";
 import * as z from "zod";
 import type { BundledVersion } from "@/domain/dataset/bundledVersion";
-import { versionOf } from "@/domain/dataset/dataset";
 import { cachedFolder, contentHash } from "../cache";
-import { fitRoutes } from "../lines/fitRoutes";
-import { type LineQuality, measureLines } from "../lines/lineQuality";
-import { linesFile, readSourceLines } from "../lines/sourceLines";
+import type { LineQuality } from "../lines/lineQuality";
+import { linesFile } from "../lines/sourceLines";
 import { PROJECT_ROOT } from "../paths";
 import type { SourceFolder } from "../source/sourceFolder";
-import { listsFolder, readLists } from "./ltaLists";
-import { normalise } from "./normalise";
-import { packDatabase, packZip } from "./packDataset";
-import { toDataset } from "./toDataset";
+import { listsFolder } from "./ltaLists";
 
 export interface BuiltDataset {
   version: BundledVersion;
@@ -22,15 +18,21 @@ export interface BuiltDataset {
   zipFile: string;
 }
 
-const DATABASE_FILE = "bus-data.db";
-const ZIP_FILE = "dataset.zip";
-const SUMMARY_FILE = "summary.json";
+export interface BuildOrder {
+  source: SourceFolder;
+  date: string;
+  buildId: string;
+  folder: string;
+}
+
+export const BUILT_FILES = { database: "bus-data.db", zip: "dataset.zip", summary: "summary.json" };
 
 /** The code that decides what is built. */
 const BUILD_CODE = [
   "tools/dataset",
   "tools/lines",
   "src/domain/dataset/zipFormat.ts",
+  "src/domain/serviceNumber.ts",
   "src/services/busData/schema.ts",
   "src/services/busData/writeDataset.ts",
 ].map((name) => path.join(PROJECT_ROOT, name));
@@ -45,19 +47,13 @@ export function listDatasetDates(source: SourceFolder): string[] {
 /** The database and zip of one date in a source folder, built unless they are in the cache. */
 export async function builtDataset(source: SourceFolder, date: string): Promise<BuiltDataset> {
   const inputs = [listsFolder(source, date), linesFile(source), ...BUILD_CODE];
-  const folder = await cachedFolder(`dataset-${date}`, inputs, async (output) => {
-    const network = normalise(readLists(listsFolder(source, date)));
-    const routes = fitRoutes(network.routes, readSourceLines(source));
-    const dataset = toDataset(date, network, routes);
-    const version = { ...versionOf(dataset, "bundled"), buildId: contentHash(inputs) };
-    await writeFile(path.join(output, DATABASE_FILE), await packDatabase({ dataset, version }));
-    await writeFile(path.join(output, ZIP_FILE), await packZip(dataset));
-    await writeFile(path.join(output, SUMMARY_FILE), JSON.stringify({ version, lineQuality: measureLines(routes) }));
-  });
+  const folder = await cachedFolder(`dataset-${date}`, inputs, (scratch) =>
+    build({ source, date, buildId: contentHash(inputs), folder: scratch }),
+  );
   return {
-    ...JSON.parse(await readFile(path.join(folder, SUMMARY_FILE), "utf8")),
-    databaseFile: path.join(folder, DATABASE_FILE),
-    zipFile: path.join(folder, ZIP_FILE),
+    ...JSON.parse(await readFile(path.join(folder, BUILT_FILES.summary), "utf8")),
+    databaseFile: path.join(folder, BUILT_FILES.database),
+    zipFile: path.join(folder, BUILT_FILES.zip),
   };
 }
 
@@ -66,4 +62,21 @@ export async function newestDataset(source: SourceFolder): Promise<BuiltDataset>
   const date = listDatasetDates(source).at(-1);
   if (!date) throw new Error(`${source.path} has no bus/<yyyy-mm-dd> folder. "npm run data:fetch" downloads one.`);
   return builtDataset(source, date);
+}
+
+/** The preview starts on the oldest date and updates to the newest. Any between are not used. */
+export async function oldestAndNewest(source: SourceFolder): Promise<[oldest: BuiltDataset, newest: BuiltDataset]> {
+  const [oldestDate, laterDate] = listDatasetDates(source);
+  const newest = newestDataset(source);
+  return Promise.all([oldestDate && laterDate ? builtDataset(source, oldestDate) : newest, newest]);
+}
+
+/** In a process of its own, so that dates can build side by side, and several times faster than inside Jest. */
+function build(order: BuildOrder): Promise<void> {
+  const command = ["--import", "tsx", path.join(__dirname, "buildInto.ts"), JSON.stringify(order)];
+  return new Promise((resolve, reject) => {
+    execFile(process.execPath, command, { cwd: PROJECT_ROOT }, (error, _, complaint) =>
+      error ? reject(new Error(complaint.trim() || error.message)) : resolve(),
+    );
+  });
 }

@@ -1,7 +1,9 @@
+import { groupBy } from "@/domain/collections";
 import type { HeadwaySpans, HourSpans } from "@/domain/dataset/dataset";
 import { metresBetween } from "@/domain/geo";
 import type { BusStop, Direction, Service } from "@/domain/network";
 import { compareServiceNos, serviceKey } from "@/domain/serviceNumber";
+import { tidyText } from "@/domain/text";
 import { runningDistances } from "./distances";
 import type { LtaLists, LtaRouteStop, LtaService } from "./ltaLists";
 import { parseHeadway, parseHours } from "./timetable";
@@ -72,8 +74,8 @@ export function normalise(lists: LtaLists): Network {
 function toStop(row: LtaLists["BusStops"][number]): BusStop {
   return {
     code: row.BusStopCode,
-    name: tidy(row.Description) || tidy(row.RoadName) || row.BusStopCode,
-    road: tidy(row.RoadName),
+    name: tidyText(row.Description) || tidyText(row.RoadName) || row.BusStopCode,
+    road: tidyText(row.RoadName),
     // Six places is about 10 cm.
     lat: Number(row.Latitude.toFixed(6)),
     lon: Number(row.Longitude.toFixed(6)),
@@ -81,14 +83,8 @@ function toStop(row: LtaLists["BusStops"][number]): BusStop {
 }
 
 function groupByRoute(rows: readonly LtaRouteStop[]): Map<string, [LtaRouteStop, ...LtaRouteStop[]]> {
-  const routes = new Map<string, [LtaRouteStop, ...LtaRouteStop[]]>();
-  for (const row of [...rows].sort((left, right) => left.StopSequence - right.StopSequence)) {
-    const key = routeKey(row.ServiceNo, row.Direction);
-    const route = routes.get(key);
-    if (route) route.push(row);
-    else routes.set(key, [row]);
-  }
-  return routes;
+  const inSequence = [...rows].sort((left, right) => left.StopSequence - right.StopSequence);
+  return groupBy(inSequence, (row) => routeKey(row.ServiceNo, row.Direction));
 }
 
 /** Leaves out a stop that is not in the list, or is listed twice running. */
@@ -129,9 +125,5 @@ function findLoopVia(calls: readonly NetworkCall[], serviceRow: LtaService | und
   const furthest = others.reduce((best, stop) =>
     metresBetween(origin, stop) > metresBetween(origin, best) ? stop : best,
   );
-  return tidy(serviceRow?.LoopDesc ?? "") || furthest.road || furthest.name;
-}
-
-function tidy(text: string): string {
-  return text.replace(/\s+/g, " ");
+  return tidyText(serviceRow?.LoopDesc ?? "") || furthest.road || furthest.name;
 }

@@ -1,5 +1,6 @@
 import type { BusStop, Catalogue } from "../network";
 import { compareServiceNos, serviceKey } from "../serviceNumber";
+import { countOf } from "../text";
 import type { DatasetTables } from "./dataset";
 
 type NamedStop = Pick<BusStop, "code" | "name">;
@@ -61,8 +62,7 @@ export function describeChanges(changes: DatasetChanges): string[] {
 function describe(noun: string, verb: string, names: string[], mostNamed: number): string[] {
   if (names.length === 0) return [];
   const others = names.length > mostNamed ? ` and ${names.length - mostNamed} more` : "";
-  const plural = names.length === 1 ? "" : "s";
-  return [`${names.length} ${noun}${plural} ${verb}: ${names.slice(0, mostNamed).join(", ")}${others}`];
+  return [`${countOf(names.length, noun)} ${verb}: ${names.slice(0, mostNamed).join(", ")}${others}`];
 }
 
 function servicesWithOtherStops(before: Catalogue, after: DatasetTables): Set<string> {
