@@ -22,6 +22,7 @@ const node = {
 };
 
 module.exports = {
+  globalSetup: "./test/support/jestSetup.js",
   testTimeout: 60_000,
   projects: [
     {

@@ -3,6 +3,7 @@ import { createDeviceLocation } from "@/services/location/deviceLocation";
 import { createControlledServices } from "../controls/controlledServices";
 import { createStoredControls } from "../controls/storedControls";
 import { createBrowserBusData } from "../database/browserBusData";
+import { downloadWithFetch } from "../database/fetchDownload";
 import { createBrowserMap } from "../map/browserMap";
 import { BUNDLED_DATABASE_PATH, PREVIEW_CONFIG_ID, type PreviewConfig } from "../server/protocol";
 import { createTestStore } from "../store/testStore";
@@ -24,6 +25,7 @@ export function createPreview(): Preview {
         controls,
         serverUrl,
         fetch,
+        download: downloadWithFetch,
         location: createDeviceLocation(),
         connectivity: createBrowserConnectivity(),
       }),

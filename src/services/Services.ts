@@ -1,7 +1,9 @@
 import type { ArrivalSource } from "./arrivals/ArrivalSource";
 import type { BusData } from "./busData/BusData";
 import type { Connectivity } from "./connectivity/Connectivity";
+import type { DatasetSource } from "./dataset/DatasetSource";
 import type { Entitlements } from "./entitlements/Entitlements";
+import type { IncidentSource } from "./incidents/IncidentSource";
 import type { LocationSource } from "./location/LocationSource";
 import type { MapService } from "./map/MapService";
 import type { KeyValueStore } from "./storage/KeyValueStore";
@@ -9,7 +11,9 @@ import type { KeyValueStore } from "./storage/KeyValueStore";
 /** Everything outside the app. Each entry point hands in its own. */
 export interface Services {
   arrivals: ArrivalSource;
+  incidents: IncidentSource;
   busData: BusData;
+  dataset: DatasetSource;
   map: MapService;
   location: LocationSource;
   connectivity: Connectivity;

@@ -11,14 +11,24 @@ import type { Settings } from "@/domain/settings";
 import { FAVOURITES_FORMAT, SETTINGS_FORMAT } from "@/domain/storage/formats";
 import { createProLicence, type ProLicence } from "@/services/entitlements/proLicence";
 import type { Services } from "@/services/Services";
+import { dataUpdateSlice } from "./dataUpdateSlice";
 import { deviceSlice } from "./deviceSlice";
 import { favouritesSaved, favouritesSlice } from "./favouritesSlice";
 import { locationSlice } from "./locationSlice";
+import { mapSlice } from "./mapSlice";
 import { entitlementChecked, proSlice } from "./proSlice";
 import { settingsChanged, settingsSlice } from "./settingsSlice";
 import { openRecord, type StoredRecord } from "./storedRecord";
 
-const reducer = combineSlices(deviceSlice, favouritesSlice, locationSlice, proSlice, settingsSlice);
+const reducer = combineSlices(
+  dataUpdateSlice,
+  deviceSlice,
+  favouritesSlice,
+  locationSlice,
+  mapSlice,
+  proSlice,
+  settingsSlice,
+);
 
 /** Where thunks keep what must outlive the app. */
 export interface Persistence {

@@ -12,6 +12,10 @@ export async function openBusData(source?: SourceFolder | null, date: "bundled" 
   return busData;
 }
 
+export async function readUpdateZip() {
+  return readFileSync((await servedDatasets(await sampleSource())).update.zipFile);
+}
+
 let catalogue;
 
 export async function sampleStop({ code }: { code: string }) {

@@ -2,12 +2,13 @@ import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { AppState, Linking } from "react-native";
 import { App } from "@/app/App";
 import type { LatLon } from "@/domain/geo";
+import type { Download } from "@/services/dataset/download";
 import type { LocationListener } from "@/services/location/LocationSource";
 import type { Services } from "@/services/Services";
 import { createControlledServices } from "../../dev/controls/controlledServices";
 import { type ControlValues, createControls } from "../../dev/controls/controls";
 import { createTestStore } from "../../dev/store/testStore";
-import { openBusData } from "./busData";
+import { openBusData, readUpdateZip } from "./busData";
 import { fakeLta } from "./fakeLta";
 import { fakeMap, SCREEN } from "./fakeMap";
 import { memoryStorage } from "./memoryStorage";
@@ -20,6 +21,7 @@ interface Launch extends Rider {
   position?: LatLon;
   controls?: Partial<ControlValues>;
   respond?: ReturnType<typeof fakeLta>["respond"];
+  download?: Download;
   services?: Partial<Services>;
 }
 
@@ -28,7 +30,7 @@ afterEach(() => void jest.useRealTimers());
 /** The whole app on the sample network, under a fake clock. Only what lies outside it is stood in for. */
 export async function launchApp({ link = "/", now = MORNING, position, respond, ...options }: Launch = {}) {
   jest.useRealTimers();
-  const busData = await openBusData();
+  const [busData, zip] = await Promise.all([openBusData(), readUpdateZip()]);
   jest.useFakeTimers({ now, doNotFake: ["nextTick", "queueMicrotask", "setImmediate"] });
   jest.mocked(Linking.getInitialURL).mockResolvedValue(`tiba:/${link}`);
   jest.mocked(AppState.addEventListener).mockClear();
@@ -51,6 +53,7 @@ export async function launchApp({ link = "/", now = MORNING, position, respond, 
     controls,
     serverUrl: "http://stand-in.test",
     fetch: lta.fetch,
+    download: options.download ?? (async () => zip),
     location: { watch: watchLocation },
     connectivity: { watch: (listener) => (listener(true), () => {}) },
   });
@@ -100,7 +103,7 @@ export async function settle() {
     await act(async () => {
       for (const view of views) {
         laidOut.add(view);
-        view.props.onLayout({ nativeEvent: { layout: { x: 0, y: 0, ...SCREEN } } });
+        view.props.onLayout({ persist() {}, nativeEvent: { layout: { x: 0, y: 0, ...SCREEN } } });
       }
     });
   }

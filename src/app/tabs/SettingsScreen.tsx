@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { BusDataSection } from "@/components/busData/BusDataSection";
 import { AppearanceSection } from "@/components/settings/AppearanceSection";
 import { MapSection } from "@/components/settings/MapSection";
 import { ProSection } from "@/components/settings/ProSection";
@@ -23,6 +24,7 @@ export function SettingsScreen({ navigation }: TabProps<"Settings">): ReactEleme
         <AppearanceSection onUpgrade={upgrade} />
         <TimingsSection />
         <MapSection onOpenStyles={() => navigation.navigate("MapStyle")} />
+        <BusDataSection />
         <ProSection onUpgrade={upgrade} onOpenWidgets={() => navigation.navigate("Widgets")} />
         <Section>
           <LinkRow icon="information-circle-outline" label="About" onPress={() => navigation.navigate("About")} />

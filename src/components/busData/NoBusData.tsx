@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { EmptyState } from "../ui/EmptyState";
 import { ScreenBody } from "../ui/Screen";
+import { DataUpdater } from "./DataUpdater";
 
 export function NoBusData(): ReactElement {
   return (
@@ -9,7 +10,9 @@ export function NoBusData(): ReactElement {
         icon="cloud-download-outline"
         title="No bus data yet"
         message="Download Singapore’s stops and routes to get started."
-      />
+      >
+        <DataUpdater />
+      </EmptyState>
     </ScreenBody>
   );
 }
