@@ -15,6 +15,7 @@ import { paintSatellite, SATELLITE_BOUNDS } from "./map/satellite";
 
 async function generate(folder: string): Promise<void> {
   const island = buildIsland();
+  const satellite = paintSatellite(island);
   const writeLayer = (name: string, features: Feature[]): Promise<void> =>
     writeGzipped(path.join(folder, `${name}.geojson.gz`), { type: "FeatureCollection", features });
 
@@ -25,7 +26,7 @@ async function generate(folder: string): Promise<void> {
   }
   await writeLayer("bus/route-lines", routeLines(island.services));
   await Promise.all(Object.entries(mapLayers(island)).map(([name, features]) => writeLayer(`map/${name}`, features)));
-  await writeFile(path.join(folder, "map/satellite.png"), await paintSatellite(island));
+  await writeFile(path.join(folder, "map/satellite.png"), await satellite);
   await writeFile(path.join(folder, "map/satellite-bounds.json"), JSON.stringify(SATELLITE_BOUNDS));
 }
 

@@ -22,14 +22,15 @@ export function buildIsland(): Island {
   const terrain = shapeTerrain();
   const roads = layRoads(terrain.isOpen);
   const stops = placeStops(stretchesOf(roads.filter((road) => road.class !== "minor")), terrain.isDry);
-  const blocks = blocksBetween(roads, terrain.isOpen);
+  const sights = [...FAMOUS_SIGHTS, ...stops.sights];
+  const blocks = blocksBetween(roads, sights, terrain.isOpen);
   const isInGreenBlock = maskOf(areasOf(blocks.filter(isGreen)), []);
   return {
     ...terrain,
     roads,
     blocks,
     buildings: raiseBuildings(roads, (point) => terrain.isOpen(point) && !isInGreenBlock(point)),
-    sights: [...FAMOUS_SIGHTS, ...stops.sights],
-    services: runServices(stops),
+    sights,
+    services: runServices(stops, maskOf([terrain.johor], [])),
   };
 }

@@ -56,8 +56,10 @@ export const SAMPLE_SERVICES = {
   missingLine: "2",
   /** Only in the older date. */
   withdrawn: "700",
+  alsoWithdrawn: "700A",
   /** Only in the newer date. */
   introduced: "146",
+  alsoIntroduced: "SWB",
 } as const;
 
 /** They cross the Causeway. */

@@ -5,7 +5,7 @@ export interface Station extends Point {
   name: string;
 }
 
-export interface RailLine {
+interface RailLine {
   name: string;
   code: string;
   lineColour: string;

@@ -36,6 +36,7 @@ export function findWay(waypoints: readonly Waypoint[], reluctance: Reluctance):
   }
 
   waypoints.forEach((waypoint, index) => {
+    if (waypoint === waypoints[index - 1]) return;
     if (!("road" in waypoint)) return goTo(waypoint);
     const next = waypoints[index + 1];
     const step = leastBy(

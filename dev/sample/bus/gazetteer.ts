@@ -1,4 +1,3 @@
-import { townAt } from "../atlas/towns";
 import { leastBy } from "../lists";
 import { distance, type Point } from "../plane/point";
 import type { Stretch } from "../roads/graph";
@@ -9,19 +8,23 @@ import type { Stops } from "./placeStops";
 export interface Gazetteer {
   /** The terminus of this name, or else the stretch with a stop of this name. */
   named(name: string): Waypoint;
-  /** A stretch with stops near the point, by preference one that no bus serves yet. */
+  /** A stretch in Singapore with stops near the point, by preference one that no bus serves yet. */
   near(point: Point): Stretch;
 }
 
 /** How far a route goes out of its way to reach stops that have no service. */
-const DETOUR = 1100;
+const DETOUR = 350;
 
-export function createGazetteer({ pairsOn, terminusAt }: Stops, served: ReadonlySet<Stretch>): Gazetteer {
+export function createGazetteer(
+  { pairsOn, terminusAt }: Stops,
+  served: ReadonlySet<Stretch>,
+  isAbroad: (point: Point) => boolean,
+): Gazetteer {
   const byName = new Map<string, Waypoint>([
     ...[...pairsOn].flatMap(([stretch, pairs]) => pairs.map(({ forward }) => [forward.name, stretch] as const)),
     ...[...terminusAt].map(([junction, { name }]) => [name, junction] as const),
   ]);
-  const inSingapore = [...pairsOn.keys()].filter(({ middle }) => townAt(middle).name !== "Johor Bahru");
+  const inSingapore = [...pairsOn.keys()].filter(({ middle }) => !isAbroad(middle));
 
   return {
     named(name) {

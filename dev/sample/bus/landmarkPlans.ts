@@ -11,11 +11,12 @@ export function landmarkPlans({ named, near }: Gazetteer): Plan[] {
   const [bedok, clementi] = [stop("bedokInterchange"), stop("clementiInterchange")];
   const [tampines, circus] = [stop("tampinesInterchange"), stop("calledTwice")];
   const [orchard, cityHall, busiest] = [stop("orchard"), stop("cityHall"), stop("busiest")];
+  const sembawangEstates = [at("458,826"), at("455,812")];
   const toJohor = [stop("threeServices"), named("Johor Bahru Ter")];
 
   return [
     trunk(SERVICES.trunk, "SBST", [bedok, stop("removed"), cityHall, orchard, stop("added"), clementi]),
-    { ...trunk(SERVICES.express, "SBST", [at("332,938"), at("318,935"), cityHall, orchard]), category: "EXPRESS" },
+    { ...trunk(SERVICES.express, "SBST", [at("332,938"), at("314,932"), cityHall, orchard]), category: "EXPRESS" },
     trunk(SERVICES.splitLine, "SBST", [bedok, at("308,905"), cityHall, orchard, at("300,800"), clementi]),
     trunk(SERVICES.reversedLine, "GAS", [named("Pasir Ris Int"), at("320,940"), busiest, named("Kampong Bahru Ter")]),
     trunk(SERVICES.missingLine, "GAS", [named("Changi Village Int"), at("325,935"), named("Kampong Bahru Ter")]),
@@ -27,6 +28,7 @@ export function landmarkPlans({ named, near }: Gazetteer): Plan[] {
     trunk(SERVICES.bothWaysAtOneStop, "GAS", [named("Punggol Int"), at("370,885"), circus, named("Ang Mo Kio Int")]),
     { ...trunk(SERVICES.distanceNotFromZero, "SBST", [at("330,870"), named("Eunos Int")]), runsBothWays: false },
     trunk(SERVICES.withdrawn, "SMRT", [named("Bt Panjang Int"), orchard, busiest, named("Kampong Bahru Ter")]),
+    { ...trunk(SERVICES.alsoWithdrawn, "SMRT", [named("Bt Panjang Int"), at("313,838")]), runsBothWays: false },
     trunk(SERVICES.introduced, "TTS", [named("Tengah Int"), at("345,765"), named("Buona Vista Int")]),
     trunk(THREE_SERVICES[0], "SBST", [named("Jurong East Int"), at("380,760"), ...toJohor]),
     trunk(THREE_SERVICES[1], "SBST", [named("Toa Payoh Int"), at("330,800"), ...toJohor]),
@@ -39,6 +41,7 @@ export function landmarkPlans({ named, near }: Gazetteer): Plan[] {
       at("347,937"),
       at("355,933"),
     ]),
-    loop(SERVICES.lettersOnly, "TTS", named("Sembawang Int"), [at("458,826"), at("455,812")]),
+    loop(SERVICES.lettersOnly, "TTS", named("Sembawang Int"), sembawangEstates),
+    loop(SERVICES.alsoIntroduced, "TTS", named("Sembawang Int"), sembawangEstates.toReversed()),
   ];
 }

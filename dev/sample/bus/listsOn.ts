@@ -7,7 +7,7 @@ import { stemOf, type Stop } from "./placeStops";
 import type { Call, SampleService } from "./runServices";
 import { frequenciesOf, hoursAlong } from "./timetable";
 
-export type SampleDate = (typeof SAMPLE_DATES)[keyof typeof SAMPLE_DATES];
+type SampleDate = (typeof SAMPLE_DATES)[keyof typeof SAMPLE_DATES];
 
 interface ListedRoute {
   service: SampleService;
@@ -17,10 +17,16 @@ interface ListedRoute {
 
 type ServiceRow = LtaService & { OriginCode: string; DestinationCode: string };
 
-/** The service, and the pair of stops, that each date lacks. */
-const ABSENT = {
-  [SAMPLE_DATES.older]: { serviceNo: SAMPLE_SERVICES.introduced, stem: stemOf(SAMPLE_STOPS.added.code) },
-  [SAMPLE_DATES.newer]: { serviceNo: SAMPLE_SERVICES.withdrawn, stem: stemOf(SAMPLE_STOPS.removed.code) },
+/** The services, and the pair of stops, that each date lacks. */
+const ABSENT: Record<SampleDate, { serviceNos: string[]; stem: number }> = {
+  [SAMPLE_DATES.older]: {
+    serviceNos: [SAMPLE_SERVICES.introduced, SAMPLE_SERVICES.alsoIntroduced],
+    stem: stemOf(SAMPLE_STOPS.added.code),
+  },
+  [SAMPLE_DATES.newer]: {
+    serviceNos: [SAMPLE_SERVICES.withdrawn, SAMPLE_SERVICES.alsoWithdrawn],
+    stem: stemOf(SAMPLE_STOPS.removed.code),
+  },
 };
 
 const CALLS_BETWEEN_SKIPS = 12;
@@ -30,7 +36,7 @@ const PARENT_ROUTE_METRES = 21_400;
 export function listsOn(date: SampleDate, services: readonly SampleService[]): LtaLists {
   const absent = ABSENT[date];
   const routes = services
-    .filter(({ serviceNo }) => serviceNo !== absent.serviceNo)
+    .filter(({ serviceNo }) => !absent.serviceNos.includes(serviceNo))
     .flatMap((service) =>
       service.routes.map(({ calls }, index): ListedRoute => ({
         service,

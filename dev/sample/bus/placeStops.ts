@@ -16,7 +16,7 @@ export interface Stop extends Point {
 }
 
 /** Two stops across a road. Buses keep left. */
-export interface StopPair {
+interface StopPair {
   /** How far along its stretch. */
   along: number;
   forward: Stop;
@@ -43,7 +43,7 @@ const FIXED_PAIRS = [
   { code: SAMPLE_STOPS.secondNamesake.code, name: "Blk 1", road: "Upper Serangoon Road", at: "367,891" },
 ];
 
-const STOP_SPACING = 330;
+const STOP_SPACING = 380;
 const SHORTEST_STRETCH = 110;
 const KERB = 11;
 /** Each stop is a little past the other, as seen from its own buses. */

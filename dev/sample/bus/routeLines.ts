@@ -4,7 +4,7 @@ import { multiLineFeature } from "../plane/features";
 import type { Point } from "../plane/point";
 import type { SampleService } from "./runServices";
 
-/** Like LTA's, the lines date from the older lists, so the newest service has none. */
+/** Like LTA's, the lines date from the older lists, so a new service may have none. */
 const WITHOUT_LINES: string[] = [SAMPLE_SERVICES.missingLine, SAMPLE_SERVICES.introduced];
 
 /** Each route's line, with the faults that LTA's have. */

@@ -26,17 +26,16 @@ export interface SampleService extends Pick<Plan, "serviceNo" | "operator" | "ca
   routes: SampleRoute[];
 }
 
-const STOPPING_RELUCTANCE: Partial<Record<RoadClass, number>> = { motorway: 8, secondary: 1.1, tertiary: 1.25 };
-const SERVED_RELUCTANCE = 1.35;
+const STOPPING_RELUCTANCE: Partial<Record<RoadClass, number>> = { motorway: 8, secondary: 1.15, tertiary: 1.35 };
+
 const EXPRESS_STREET_RELUCTANCE = 2.2;
 
 /** Finds every service its way along the roads, and the stops on that way. */
-export function runServices(stops: Stops): SampleService[] {
+export function runServices(stops: Stops, isAbroad: (point: Point) => boolean): SampleService[] {
   const served = new Set<Stretch>();
-  const gazetteer = createGazetteer(stops, served);
+  const gazetteer = createGazetteer(stops, served, isAbroad);
   const express: Reluctance = ({ road }) => (road.class === "motorway" ? 1 : EXPRESS_STREET_RELUCTANCE);
-  const stopping: Reluctance = (stretch) =>
-    (STOPPING_RELUCTANCE[stretch.road.class] ?? 1) * (served.has(stretch) ? SERVED_RELUCTANCE : 1);
+  const stopping: Reluctance = ({ road }) => STOPPING_RELUCTANCE[road.class] ?? 1;
 
   function run({ via, runsBothWays, ...service }: Plan): SampleService {
     const way = findWay(via, isExpress(service.category) ? express : stopping);

@@ -23,5 +23,6 @@ export const TERMINI: Terminus[] = [
   { ...pointAt("276,860"), ...SAMPLE_STOPS.alightingOnly },
   { ...pointAt("276,835"), code: "05009", name: "Kampong Bahru Ter" },
   { ...pointAt("480,763"), code: "48009", name: "Johor Bahru Ter" },
+  { ...pointAt("355,983"), code: "95009", name: "Changi Airport Ter" },
   { ...pointAt("280,627"), code: "25009", name: "Tuas Sth Ter" },
 ];

@@ -1,7 +1,8 @@
+import type { Sight } from "../atlas/sights";
 import { townAt, type TownKind } from "../atlas/towns";
 import { itemAt, pairs } from "../lists";
-import { centreOf, headingOf, type Point } from "../plane/point";
-import type { Area } from "../plane/sheet";
+import { centreOf, crossingOf, distance, headingOf, type Point } from "../plane/point";
+import { SOUTH_WEST, type Area } from "../plane/sheet";
 import { seededRandom } from "../random";
 import { isDeadEnd, lineOf, stretchesOf, type Step } from "../roads/graph";
 import type { Road } from "../roads/road";
@@ -9,7 +10,7 @@ import type { Road } from "../roads/road";
 /** The ground that some roads enclose. Its use is a class of the map's `landuse` or `landcover` layer. */
 export interface Block {
   area: Area;
-  use: "residential" | "commercial" | "industrial" | "school" | "grass" | "wood";
+  use: "residential" | "commercial" | "industrial" | "school" | "college" | "hospital" | "grass" | "wood";
 }
 
 const USUAL_USE: Record<TownKind, Block["use"]> = {
@@ -18,22 +19,39 @@ const USUAL_USE: Record<TownKind, Block["use"]> = {
   city: "commercial",
   industry: "industrial",
 };
-const OTHER_USES: Block["use"][] = ["grass", "grass", "grass", "wood", "school"];
-const OTHER_USE_SHARE = 0.11;
+const GREEN_USES: Block["use"][] = ["grass", "grass", "grass", "wood"];
+const GREEN_SHARE = 0.08;
+const WIDEST_GROUNDS = 400;
 const SQUARE_METRES = { min: 3000, max: 400_000 };
 
 export function isGreen({ use }: Block): boolean {
-  return use === "grass" || use === "wood";
+  return GREEN_USES.includes(use);
 }
 
-export function blocksBetween(roads: readonly Road[], isOpen: (point: Point) => boolean): Block[] {
+export function blocksBetween(
+  roads: readonly Road[],
+  sights: readonly Sight[],
+  isOpen: (point: Point) => boolean,
+): Block[] {
   const random = seededRandom("blocks");
+
+  function findUse(outline: readonly Point[]): Block["use"] {
+    const centre = centreOf(outline);
+    const sight = sights.find(
+      (candidate) => distance(candidate, centre) < WIDEST_GROUNDS && encloses(outline, candidate),
+    );
+    if (sight?.class === "school" || sight?.class === "college" || sight?.class === "hospital") return sight.class;
+    return !sight && random.chance(GREEN_SHARE) ? random.pick(GREEN_USES) : USUAL_USE[townAt(centre).kind];
+  }
+
   return outlinesBetween(roads)
     .filter((outline) => isBlockSized(outline) && isOpen(centreOf(outline)))
-    .map((outline) => ({
-      area: [outline.slice(1)],
-      use: random.chance(OTHER_USE_SHARE) ? random.pick(OTHER_USES) : USUAL_USE[townAt(centreOf(outline)).kind],
-    }));
+    .map((outline) => ({ area: [outline.slice(1)], use: findUse(outline) }));
+}
+
+/** A line out from inside crosses the outline an odd number of times. */
+function encloses(outline: readonly Point[], point: Point): boolean {
+  return pairs(outline).filter(([from, to]) => crossingOf(point, SOUTH_WEST, from, to)).length % 2 === 1;
 }
 
 /** Turning left at every junction leads round a block. */

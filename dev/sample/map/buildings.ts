@@ -28,10 +28,10 @@ interface Style {
 }
 
 const STYLES: Record<TownKind, Style> = {
-  estate: { width: [48, 85], depth: [28, 36], gap: 13, footprints: ["slab", "slab", "wing", "court", "stepped"] },
-  city: { width: [22, 52], depth: [20, 38], gap: 7, footprints: ["box", "box", "notched"] },
-  houses: { width: [22, 48], depth: [14, 20], gap: 9, footprints: ["box", "box", "notched"] },
-  industry: { width: [45, 105], depth: [36, 64], gap: 16, footprints: ["box", "box", "notched"] },
+  estate: { width: [55, 95], depth: [30, 40], gap: 13, footprints: ["slab", "slab", "wing", "court", "stepped"] },
+  city: { width: [26, 62], depth: [26, 46], gap: 7, footprints: ["box", "box", "notched", "court"] },
+  houses: { width: [38, 80], depth: [18, 26], gap: 9, footprints: ["box", "notched", "stepped"] },
+  industry: { width: [55, 125], depth: [44, 76], gap: 16, footprints: ["box", "box", "notched"] },
 };
 
 const SETBACK = 8;

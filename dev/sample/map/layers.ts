@@ -1,15 +1,18 @@
 import type { Feature } from "geojson";
 import { ISLANDS } from "../atlas/coast";
-import { AIRFIELDS } from "../atlas/nature";
+import { AIRFIELDS, RESERVOIRS, type Water } from "../atlas/nature";
 import { RAIL_LINES, STATIONS, type Station } from "../atlas/rail";
 import { SIGHT_RANKS, type Sight } from "../atlas/sights";
 import { TOWNS } from "../atlas/towns";
 import type { Island } from "../island";
+import { itemAt } from "../lists";
+import { landWithin } from "../outlines";
 import { areaFeature, lineFeature, pointFeature } from "../plane/features";
 import { curveThrough, pathThrough, poseOn } from "../plane/path";
 import { centreOf, pointsAt, shifted, type Point } from "../plane/point";
 import { areasOf, type NamedArea } from "../terrain";
 import { isGreen } from "./blocks";
+import { slipRoads } from "./slipRoads";
 
 const RAIL_NETWORK = "singapore-mrt";
 const WOOD = { class: "wood", subclass: "forest" };
@@ -39,9 +42,10 @@ export function mapLayers(island: Island): Record<string, Feature[]> {
       ...airfields.map(({ area }) => areaFeature(area, { class: "aerodrome" })),
       ...AIRFIELDS.flatMap(({ runways }) => runways.map(pointsAt)).flatMap(runwayFeatures),
     ],
-    roads: roads.map(({ path, ...properties }) =>
-      lineFeature(path.points, properties.class === "service" ? { class: "service" } : properties),
-    ),
+    roads: [
+      ...roads.map(({ path, ...properties }) => lineFeature(path.points, properties)),
+      ...slipRoads(roads).map((line) => lineFeature(line, { class: "motorway", ramp: 1 })),
+    ],
     buildings: island.buildings.map((area) => areaFeature(area, {})),
     rail: [
       ...RAIL_LINES.map(({ name, lineColour, stations }) =>
@@ -50,9 +54,9 @@ export function mapLayers(island: Island): Record<string, Feature[]> {
       ...STATIONS.map(stationFeature),
     ],
     places: [
-      ...TOWNS.map((town) => pointFeature(town, { class: "suburb", name: town.name })),
-      ...Object.entries(ISLANDS).map(([name, sketch]) => placeFeature({ name, area: [pointsAt(sketch)] }, "island")),
-      ...reservoirs.map((reservoir) => placeFeature(reservoir, "water")),
+      ...TOWNS.map((town) => pointFeature(town, { class: town.operator ? "town" : "suburb", name: town.name })),
+      ...Object.entries(ISLANDS).map(([name, coast]) => placeFeature({ name, area: landWithin(coast) }, "island")),
+      ...RESERVOIRS.map(waterFeature),
       ...airfields.map((airfield) => placeFeature(airfield, "airport")),
     ],
     pois: [...island.sights, ...parkSights].map((sight) =>
@@ -68,6 +72,12 @@ export function mapLayers(island: Island): Record<string, Feature[]> {
 
 function placeFeature({ name, area }: NamedArea, placeClass: string): Feature {
   return pointFeature(centreOf(area.flat()), { class: placeClass, name });
+}
+
+/** Halfway along its main arm, since the centre of a winding shape may be on land. */
+function waterFeature({ name, arms }: Water): Feature {
+  const arm = pathThrough(pointsAt(itemAt(arms, 0)));
+  return pointFeature(poseOn(arm, arm.length / 2), { class: "water", name });
 }
 
 /** A runway, the taxiway beside it and the exits between them. */

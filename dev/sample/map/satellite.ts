@@ -3,8 +3,8 @@ import type { Bounds } from "@/domain/geo";
 import { AIRFIELDS } from "../atlas/nature";
 import type { Island } from "../island";
 import { noiseField } from "../plane/noise";
-import { pointsAt, toLatLon } from "../plane/point";
-import { createSheet, fillAreas, NORTH_EAST, SOUTH_WEST, strokeLines } from "../plane/sheet";
+import { centreOf, pointsAt, toLatLon } from "../plane/point";
+import { createSheet, fillAreas, NORTH_EAST, SOUTH_WEST, strokeLines, type Area } from "../plane/sheet";
 import { ROAD_WIDTHS } from "../roads/road";
 import { areasOf } from "../terrain";
 import { isGreen } from "./blocks";
@@ -24,6 +24,7 @@ const COLOURS = {
   runway: "#b5b4ae",
 };
 const ROOFS = ["#d9d6cd", "#b9b7b2", "#b27a5e", "#c9c2b2", "#98a3ab"];
+const ROOF_SIZE = 36;
 const SHALLOWS_WIDTHS = [2000, 1400, 900, 500, 200];
 const RUNWAY_WIDTH = 70;
 const MOTTLING = { pixels: 14, land: 0.16, water: 0.02 };
@@ -52,12 +53,20 @@ export function paintSatellite(island: Island): Promise<Buffer> {
   fillAreas(sheet, areasOf([...island.reservoirs, ...island.rivers]), COLOURS.reservoir);
   for (const road of island.roads) strokeLines(sheet, [road.path.points], COLOURS.road, ROAD_WIDTHS[road.class]);
   for (const { runways } of AIRFIELDS) strokeLines(sheet, runways.map(pointsAt), COLOURS.runway, RUNWAY_WIDTH);
-  ROOFS.forEach((colour, turn) => {
-    const roofs = island.buildings.filter((_, index) => index % ROOFS.length === turn);
-    fillAreas(sheet, roofs, colour);
-  });
+  paintRoofs(sheet, island.buildings);
   mottle(sheet);
   return sheet.canvas.encode("png");
+}
+
+/** A building is about one pixel here, so its shape is not worth tracing. */
+function paintRoofs(sheet: SKRSContext2D, buildings: readonly Area[]): void {
+  ROOFS.forEach((colour, turn) => {
+    sheet.fillStyle = colour;
+    for (const [outline = []] of buildings.filter((_, index) => index % ROOFS.length === turn)) {
+      const { x, y } = centreOf(outline);
+      sheet.fillRect(x - ROOF_SIZE / 2, y - ROOF_SIZE / 2, ROOF_SIZE, ROOF_SIZE);
+    }
+  });
 }
 
 /** Flat colour reads as a drawing, so the ground is made lighter and darker in patches. */

@@ -9,6 +9,7 @@ export interface Path {
 }
 
 const CURVE_STEP = 50;
+const SAME_POINT = 0.1;
 
 export function pathThrough(points: Point[]): Path {
   const metres = runningTotals(pairs(points).map(([from, to]) => distance(from, to)));
@@ -16,18 +17,23 @@ export function pathThrough(points: Point[]): Path {
 }
 
 /** Beyond either end, the path is taken to run straight on. */
-export function poseOn({ points, metres }: Path, along: number): Pose {
-  const after = metres.findIndex((passed) => passed > along);
-  const next = after < 0 ? points.length - 1 : Math.max(1, after);
+export function poseOn(path: Path, along: number): Pose {
+  const { points, metres } = path;
+  const next = Math.max(1, Math.min(pointsPassed(path, along), points.length - 1));
   const [from, to] = [itemAt(points, next - 1), itemAt(points, next)];
   const fraction = (along - itemAt(metres, next - 1)) / distance(from, to);
   return facing(between(from, to, fraction), headingOf(from, to));
 }
 
 export function pointsBetween(path: Path, start: number, end: number): Point[] {
-  const isInside = (along: number): boolean => along > start + 0.1 && along < end - 0.1;
-  const inside = path.points.filter((_, index) => isInside(itemAt(path.metres, index)));
+  const [first, last] = [start + SAME_POINT, end - SAME_POINT].map((along) => pointsPassed(path, along));
+  const inside = path.points.slice(first, last);
   return [poseOn(path, start), ...inside, poseOn(path, end)];
+}
+
+function pointsPassed({ metres }: Path, along: number): number {
+  const next = metres.findIndex((reached) => reached > along);
+  return next < 0 ? metres.length : next;
 }
 
 /** A smooth line that passes through every given point. */

@@ -28,8 +28,11 @@ export function pointsAt(references: string): Point[] {
 }
 
 export function toLatLon({ x, y }: Point): LatLon {
-  const round = (degrees: number): number => Math.round(degrees * 1e6) / 1e6;
-  return { lat: round(ORIGIN.lat + y / METRES_PER_DEGREE), lon: round(ORIGIN.lon + x / METRES_PER_DEGREE) };
+  return { lat: degreesFrom(ORIGIN.lat, y), lon: degreesFrom(ORIGIN.lon, x) };
+}
+
+function degreesFrom(origin: number, metres: number): number {
+  return Math.round((origin + metres / METRES_PER_DEGREE) * 1e6) / 1e6;
 }
 
 export function distance(from: Point, to: Point): number {

@@ -7,7 +7,7 @@ import { joiningPath, type Road } from "./road";
 import { createRoadIndex, type RoadIndex } from "./roadIndex";
 import { createStreetNamer, type StreetClass } from "./streetNames";
 
-export interface Ground {
+interface Ground {
   isOpen(point: Point): boolean;
   grain: Grain;
 }
@@ -22,18 +22,18 @@ interface Habit {
 }
 
 const HABITS: Record<StreetClass, Habit> = {
-  secondary: { clearance: { estate: 480, city: 330, houses: 620, industry: 600 }, reach: 2600, persistence: 0.8 },
-  tertiary: { clearance: { estate: 240, city: 190, houses: 330, industry: 320 }, reach: 1300, persistence: 0.5 },
-  minor: { clearance: { estate: 125, city: 70, houses: 80, industry: 150 }, reach: 480, persistence: 0.45 },
+  secondary: { clearance: { estate: 520, city: 360, houses: 760, industry: 700 }, reach: 2600, persistence: 0.8 },
+  tertiary: { clearance: { estate: 300, city: 230, houses: 460, industry: 440 }, reach: 1300, persistence: 0.5 },
+  minor: { clearance: { estate: 150, city: 85, houses: 110, industry: 190 }, reach: 560, persistence: 0.45 },
 };
 
-const STEP = 40;
+const STEP = 50;
 const SHARPEST_TURN = 0.07;
 const STEERING = 0.3;
 /** Roads that differ in heading by less than this run alongside each other. */
 const ALONGSIDE = 0.7;
 /** No street starts further than this from a town's centre. */
-const TOWN_RADIUS = 2700;
+const TOWN_RADIUS = 2400;
 
 /** Branches streets of one class off the given roads, and off each other, until the towns have no room for more. */
 export function growStreets(streetClass: StreetClass, roads: readonly Road[], ground: Ground): Road[] {
@@ -43,6 +43,7 @@ export function growStreets(streetClass: StreetClass, roads: readonly Road[], gr
   const parents = roads.filter((road) => road.class !== "motorway" && road.class !== "service");
   const givenCount = parents.length;
 
+  // The list grows as it is walked.
   for (const parent of parents) {
     for (let along = STEP; along < parent.path.length;) {
       const start = poseOn(parent.path, along);

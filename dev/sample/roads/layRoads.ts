@@ -1,5 +1,6 @@
+import { groupBy } from "@/domain/collections";
 import { TERMINI, type Terminus } from "../bus/termini";
-import { addTo, itemAt, leastBy } from "../lists";
+import { itemAt, leastBy } from "../lists";
 import { pathThrough } from "../plane/path";
 import { distance, shifted, type Point } from "../plane/point";
 import { grainOf } from "./grain";
@@ -30,9 +31,7 @@ export function layRoads(isOpen: (point: Point) => boolean): Road[] {
 
 /** Each road, cut back to the given stretches of it. */
 function roadsOf(stretches: readonly Stretch[]): Road[] {
-  const byRoad = new Map<Road, Stretch[]>();
-  for (const stretch of stretches) addTo(byRoad, stretch.road, stretch);
-  return [...byRoad].map(([road, kept]) => {
+  return [...groupBy(stretches, (stretch) => stretch.road)].map(([road, kept]) => {
     const last = itemAt(kept, -1);
     return { ...road, path: joiningPath(road.path, itemAt(kept, 0).start, last.start + last.length) };
   });
