@@ -3,7 +3,7 @@ import { startStandInServer } from "../server/startStandInServer";
 import { announce, launch, prepareSource } from "./launch";
 import { startMetro } from "./metro";
 
-void launch(async (settings) => {
+launch(async (settings) => {
   console.log("Bundling the app. The first time takes about a minute.");
   const metro = await startMetro();
   const [source] = await Promise.all([prepareSource(), metro.warmed]);

@@ -4,7 +4,7 @@ import { liveUpstream, startStandInServer } from "../server/startStandInServer";
 import { runExpo } from "./expo";
 import { describeTimings, launch, prepareSource } from "./launch";
 
-void launch(async ({ port, upstream }) => {
+launch(async ({ port, upstream }) => {
   const source = await prepareSource();
 
   // A phone cannot reach loopback. The whole network can reach this server, so it is never given the key.

@@ -1,24 +1,27 @@
 import getPort from "get-port";
+import { runCommand } from "../../tools/commands/runCommand";
 import { describeSource, type SourceFolder } from "../../tools/source/sourceFolder";
 import { resolveSource } from "../sample/sampleSource";
 import { LOOPBACK } from "../server/listen";
 import type { PreviewConfig } from "../server/protocol";
 import { servedDatasets } from "../server/servedDatasets";
 import type { StandInServer } from "../server/startStandInServer";
-import { loadEnvFile, readSettings, type Settings } from "./settings";
+import { readSettings, type Settings } from "./settings";
 
 /** Runs a launch command. Every way out passes through `process.exit`, which ends its children too. */
-export async function launch(command: (settings: Settings) => Promise<void>): Promise<void> {
-  for (const signal of ["SIGINT", "SIGTERM", "SIGHUP"]) process.once(signal, () => process.exit(0));
-  try {
-    loadEnvFile();
+export function launch(command: (settings: Settings) => Promise<void>): void {
+  for (const signal of ["SIGINT", "SIGTERM", "SIGHUP"]) process.once(signal, () => process.exit());
+  runCommand(async () => {
     const settings = readSettings(process.env);
     await requireFreePort(settings.port);
-    await command(settings);
-  } catch (error) {
-    console.error(error instanceof Error ? error.message : error);
-    process.exit(1);
-  }
+    try {
+      await command(settings);
+    } catch (error) {
+      // Once the error has been printed: a server or a child would otherwise keep the process alive.
+      setImmediate(() => process.exit());
+      throw error;
+    }
+  });
 }
 
 /** Checked first, so that nobody waits for a build only to be refused. */

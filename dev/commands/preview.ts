@@ -3,7 +3,7 @@ import { startStandInServer } from "../server/startStandInServer";
 import { exportWebBuild } from "./exportWebBuild";
 import { announce, launch, prepareSource } from "./launch";
 
-void launch(async (settings) => {
+launch(async (settings) => {
   console.log("Making the optimised build. The first time takes about a minute.");
   const [folder, source] = await Promise.all([exportWebBuild("preview"), prepareSource()]);
   announce(await startStandInServer({ ...settings, source, frontEnd: exportedFrontEnd(folder) }));

@@ -1,8 +1,5 @@
-import { existsSync } from "node:fs";
-import path from "node:path";
-import { PROJECT_ROOT } from "../../tools/paths";
+import { DATAMALL_URL } from "@/services/datamall/dataMall";
 import type { Upstream } from "../server/relayRoutes";
-import { DATAMALL_URL } from "../server/wire";
 
 export interface Settings {
   port: number;
@@ -12,12 +9,6 @@ export interface Settings {
 
 const DEFAULT_PORT = 8081;
 const HIGHEST_PORT = 65_535;
-
-/** Adds .env to the environment, where what is already set wins. */
-export function loadEnvFile(): void {
-  const file = path.join(PROJECT_ROOT, ".env");
-  if (existsSync(file)) process.loadEnvFile(file);
-}
 
 export function readSettings(environment: Record<string, string | undefined>): Settings {
   const port = Number(environment.PORT?.trim() || DEFAULT_PORT);

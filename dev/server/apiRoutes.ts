@@ -1,24 +1,22 @@
 import { Router, type RequestHandler } from "express";
 import { SECOND } from "@/domain/time";
+import type { Feed } from "./feed";
 import { API_PATH, API_SCENARIOS, apiPath, type ApiScenario } from "./protocol";
-import type { Simulator } from "./simulator/createSimulator";
 import { arrivalAnswer, incidentAnswer, QUOTA_FAULT } from "./wire";
-
-type Feed = Pick<Simulator, "answerFor" | "incidentsAt">;
 
 /** Past the 8 s that the app waits. */
 const SLOW_DELAY = 10 * SECOND;
 
 /** DataMall's two live endpoints, once for each scenario. */
-export function apiRoutes(simulator: Simulator): Router {
-  const normal = feedRoutes(simulator);
+export function apiRoutes(feed: Feed): Router {
+  const normal = feedRoutes(feed);
   const scenarios: Record<ApiScenario, RequestHandler> = {
     normal,
     slow: Router().use(delay, normal),
     refuse: (_request, response) => response.status(401).end(),
     rubbish: (_request, response) => response.type("html").send("<h1>Sign in to use this Wi-Fi network</h1>"),
     quota: (_request, response) => response.status(500).json(QUOTA_FAULT),
-    night: feedRoutes({ ...simulator, answerFor: async (stopCode) => arrivalAnswer(stopCode, []) }),
+    night: feedRoutes({ ...feed, answerFor: async (stopCode) => arrivalAnswer(stopCode, []) }),
   };
 
   const router = Router().use(API_PATH, normal);

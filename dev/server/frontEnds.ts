@@ -10,6 +10,9 @@ export type FrontEnd = (config: PreviewConfig) => Router;
 /** The folders of an export in which every file's name holds a hash of its content. */
 const HASHED_FOLDERS = ["/_expo/static", "/assets"];
 
+/** With no parameter for Express to decode, so that even a malformed link reaches the app. */
+const ANY_LINK = /.*/;
+
 export function exportedFrontEnd(folder: string): FrontEnd {
   return (config) => {
     const router = Router();
@@ -17,7 +20,7 @@ export function exportedFrontEnd(folder: string): FrontEnd {
       router.use(hashed, serveStatic(path.join(folder, hashed), { immutable: true, maxAge: "1y" }));
       router.use(hashed, (_request, response) => response.sendStatus(404));
     }
-    const page = Router().get("/{*link}", async (_request, response) => {
+    const page = Router().get(ANY_LINK, async (_request, response) => {
       response.send(withConfig(await readFile(path.join(folder, "index.html"), "utf8"), config));
     });
     return router.use("/index.html", page).use(serveStatic(folder, { index: false }), page);
@@ -27,7 +30,7 @@ export function exportedFrontEnd(folder: string): FrontEnd {
 export function metroFrontEnd(metroUrl: string): FrontEnd {
   return (config) =>
     Router()
-      .get("/{*link}", async (request, response, next) => {
+      .get(ANY_LINK, async (request, response, next) => {
         const isPage = request.path === "/" || request.get("Accept")?.includes("text/html");
         if (isPage) response.send(withConfig(await fetchMetroPage(metroUrl), config));
         else next();

@@ -1,10 +1,12 @@
 import { readFile } from "node:fs/promises";
 import cors from "cors";
 import express from "express";
+import type { BuiltDataset } from "../../tools/dataset/builtDataset";
 import type { SourceFolder } from "../../tools/source/sourceFolder";
 import { createMemoryBusData } from "../database/memoryBusData";
 import { apiRoutes } from "./apiRoutes";
 import { datasetRoutes } from "./datasetRoutes";
+import { feedForBothDates, type Feed } from "./feed";
 import type { FrontEnd } from "./frontEnds";
 import { listen, type Listening } from "./listen";
 import { API_PATH, BUNDLED_DATABASE_PATH, DATASET_PATH, MAP_PATH, type PreviewConfig } from "./protocol";
@@ -37,19 +39,22 @@ export async function startStandInServer(options: StandInOptions): Promise<Stand
   const { bundled, update } = await servedDatasets(source);
   const config = { isSample: source.isSample, isLive: upstream !== undefined, bundled: bundled.version };
 
-  // Like LTA's, the simulator's buses run on the newest routes, whichever date the app holds.
-  const simulator = createSimulator(createMemoryBusData(await readFile(update.databaseFile), update.version));
+  const feed = feedForBothDates(await simulate(bundled), await simulate(update));
 
   const app = express();
   // Before CORS, so that no other origin is invited to use the key.
   if (upstream) app.use(relayRoutes(upstream));
   app.use(STAND_IN_PATHS, cors());
-  app.use(apiRoutes(simulator));
+  app.use(apiRoutes(feed));
   app.use(datasetRoutes(await readFile(bundled.databaseFile), await readFile(update.zipFile)));
   app.use(MAP_PATH, tileRoutes(source));
   if (frontEnd) app.use(frontEnd(config));
 
   return { ...(await listen(app, port, host)), config };
+}
+
+async function simulate({ databaseFile, version }: BuiltDataset): Promise<Feed> {
+  return createSimulator(createMemoryBusData(await readFile(databaseFile), version));
 }
 
 /** The sample's stop codes are invented, so they never go to LTA. */

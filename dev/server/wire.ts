@@ -1,6 +1,6 @@
 // DataMall's wire format, with LTA's own field names.
 
-export const DATAMALL_URL = "https://datamall2.mytransport.sg/ltaodataservice";
+import { DATAMALL_URL } from "@/services/datamall/dataMall";
 
 export interface WireBus {
   OriginCode: string;
@@ -63,8 +63,10 @@ export const QUOTA_FAULT = {
 
 const PAGE_SIZE = 500;
 
-export function arrivalAnswer(stopCode: string, services: WireService[]): ArrivalAnswer {
-  return { "odata.metadata": `${DATAMALL_URL}/v3/BusArrival`, BusStopCode: stopCode, Services: services };
+/** Services are ordered as text: 12, 12e, 175, 2. */
+export function arrivalAnswer(stopCode: string, services: readonly WireService[]): ArrivalAnswer {
+  const ordered = services.toSorted((left, right) => left.ServiceNo.localeCompare(right.ServiceNo, "en"));
+  return { "odata.metadata": `${DATAMALL_URL}/v3/BusArrival`, BusStopCode: stopCode, Services: ordered };
 }
 
 export function incidentAnswer(incidents: readonly WireIncident[], skip: number): IncidentAnswer {

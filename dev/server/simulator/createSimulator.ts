@@ -29,10 +29,9 @@ export function createSimulator(busData: BusData): Simulator {
     return courses;
   }
 
-  /** Ordered as text, as the feed is: 12, 12e, 175, 2. */
   async function coursesAt(stopCode: string): Promise<Course[]> {
     const serviceNos = new Set((await busData.getCallsAt(stopCode)).map((call) => call.serviceNo));
-    const courses = await Promise.all([...serviceNos].sort().map(coursesOf));
+    const courses = await Promise.all([...serviceNos].map(coursesOf));
     return courses.flat().filter(({ calls }) => calls.some((call) => call.stopCode === stopCode));
   }
 

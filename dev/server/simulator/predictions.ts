@@ -12,7 +12,7 @@ interface Prediction {
 }
 
 /** The feed knows of a bus this long before it sets out. That leaves blank slots near the start of a rare service. */
-const NOTICE = 1.5 * LONGEST_HEADWAY;
+const NOTICE = 2 * LONGEST_HEADWAY;
 
 /** An estimate wanders by up to this share of the time left, and so comes right as the bus nears. */
 const DRIFT_SHARE = 0.03;

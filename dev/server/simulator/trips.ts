@@ -21,7 +21,7 @@ export interface Trip {
 }
 
 /** Rarer services, and those that rest in some period, run this often, so that there is always a bus to watch. */
-export const LONGEST_HEADWAY = 20 * MINUTE;
+export const LONGEST_HEADWAY = 15 * MINUTE;
 
 const HEADWAY_JITTER = 0.2;
 const PACE_SPREAD = 0.025;
