@@ -14,7 +14,7 @@ const Tab = createBottomTabNavigator<TabParams>();
 export function Tabs(): ReactElement {
   return (
     <Tab.Navigator
-      backBehavior="history"
+      backBehavior="fullHistory"
       screenOptions={{ headerShown: false }}
       screenLayout={(props) => <AboveTabBar>{withScreenBoundary(props)}</AboveTabBar>}
       tabBar={(props) => <TabBar {...props} />}

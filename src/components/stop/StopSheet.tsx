@@ -40,10 +40,11 @@ interface StopSheetProps extends StopSheetLinks {
   isModal?: boolean;
   onOpenStop: (stopCode: string) => void;
   onClose: () => void;
+  onBack?: () => void;
 }
 
 export function StopSheet(props: StopSheetProps): ReactElement {
-  const { stopCode, screenHeight, isModal, onOpenService, onFavourite, onOpenStop, onClose } = props;
+  const { stopCode, screenHeight, isModal, onOpenService, onFavourite, onOpenStop, onClose, onBack } = props;
   const { top } = useSafeAreaInsets();
   const [level, setLevel] = useState(0);
   const [showsHours, setShowsHours] = useState(false);
@@ -64,6 +65,7 @@ export function StopSheet(props: StopSheetProps): ReactElement {
       level={level}
       onLevelChange={setLevel}
       onDismiss={onClose}
+      onBack={onBack}
       isModal={isModal}
       header={isUnknown ? undefined : <StopHeading stopCode={stopCode} stop={stop} />}
     >

@@ -13,15 +13,17 @@ interface BottomSheetProps extends SheetPosition {
   header?: ReactNode;
   /** Dims what is behind it, where a tap then dismisses it. */
   isModal?: boolean;
+  /** What Android's Back does, if not to dismiss the sheet. */
+  onBack?: () => void;
   children: ReactNode;
 }
 
 /** Lies over the bottom of its parent, so render it last. */
-export function BottomSheet({ label, header, isModal, children, ...position }: BottomSheetProps): ReactElement {
+export function BottomSheet({ label, header, isModal, onBack, children, ...position }: BottomSheetProps): ReactElement {
   const styles = useStyles();
   const { height, drop, drag, dismiss } = useSheetMotion(position);
   const scrimOpacity = drop.interpolate({ inputRange: [0, Math.min(...position.heights)], outputRange: [1, 0] });
-  useBackButton(position.onDismiss && dismiss);
+  useBackButton(onBack ?? (position.onDismiss && dismiss));
 
   return (
     <View style={styles.overlay}>
