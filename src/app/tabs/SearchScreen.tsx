@@ -1,11 +1,44 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useEffect, useMemo, useRef, useState } from "react";
+import { Keyboard, StyleSheet, type TextInput, View } from "react-native";
+import type { ResultLinks } from "@/components/search/ResultList";
+import { SearchOutcome } from "@/components/search/SearchOutcome";
 import { Screen } from "@/components/ui/Screen";
+import { SearchField } from "@/components/ui/SearchField";
 import { TitleBar } from "@/components/ui/TitleBar";
+import { MARGIN } from "@/theme/metrics";
+import type { TabProps } from "../routes";
 
-export function SearchScreen(): ReactElement {
+export function SearchScreen({ navigation, route }: TabProps<"Search">): ReactElement {
+  const [typed, setTyped] = useState("");
+
+  const field = useRef<TextInput>(null);
+  const shouldFocus = route.params?.shouldFocus;
+  useEffect(() => {
+    if (!shouldFocus) return;
+    field.current?.focus();
+    navigation.setParams({ shouldFocus: undefined });
+  }, [navigation, shouldFocus]);
+  useEffect(() => navigation.addListener("blur", () => Keyboard.dismiss()), [navigation]);
+
+  const links = useMemo(
+    (): ResultLinks => ({
+      onOpenStop: (stopCode) => navigation.navigate("Map", { stopCode, isFromSearch: true }),
+      onOpenService: (serviceNo) => navigation.navigate("Service", { serviceNo }),
+    }),
+    [navigation],
+  );
+
   return (
     <Screen>
       <TitleBar title="Search" />
+      <View style={styles.field}>
+        <SearchField ref={field} value={typed} onChange={setTyped} />
+      </View>
+      <SearchOutcome typed={typed} {...links} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  field: { paddingHorizontal: MARGIN, paddingTop: 4, paddingBottom: 8 },
+});

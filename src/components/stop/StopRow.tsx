@@ -1,10 +1,11 @@
-import type { ReactElement, ReactNode } from "react";
+import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 import { formatDistance } from "@/domain/geo";
-import type { CatalogueStop } from "@/domain/network";
-import { joinParts } from "@/domain/text";
+import type { FoundStop } from "@/domain/search/findStops";
+import { describeFoundStop } from "@/domain/search/wording";
 import { RADIUS } from "@/theme/metrics";
 import { themedStyles } from "@/theme/theme";
+import { Highlighted } from "../search/Highlighted";
 import { Icon } from "../ui/Icon";
 import { useSurfaces } from "../ui/surfaces";
 import { Text } from "../ui/Text";
@@ -12,58 +13,60 @@ import { Touchable } from "../ui/Touchable";
 
 const SERVICES_SHOWN = 5;
 
-interface StopRowProps {
-  stop: CatalogueStop;
-  metres?: number;
-  /** Stands in for the stop's own words, to mark a match in them. */
-  marked?: Record<"name" | "code" | "road", ReactNode>;
+// The same elements in every render, so that a keystroke in Search draws only the words again.
+const BUS = <Icon name="bus" size={18} />;
+const CHEVRON = <Icon name="chevron-forward" size={18} colour="muted" />;
+
+interface StopRowProps extends FoundStop {
   onPress: (stopCode: string) => void;
 }
 
 /** A stop in a list, with its code, road and services. */
-export function StopRow({ stop, metres, marked = stop, onPress }: StopRowProps): ReactElement {
+export const StopRow = memo(function StopRow({ onPress, ...found }: StopRowProps): ReactElement {
   const styles = useStyles();
   const surfaces = useSurfaces();
-  const distance = metres === undefined ? null : formatDistance(metres);
-  const shown = stop.serviceNos.slice(0, SERVICES_SHOWN);
-  const more = stop.serviceNos.length - shown.length;
-  const services = joinParts([`services ${shown.join(", ")}`, more > 0 && `${more} more`], " and ");
+  const { stop, metres, highlights } = found;
   return (
     <Touchable
-      aria-label={joinParts(
-        [stop.name, `stop ${stop.code}`, stop.road, distance && `${distance} away`, services],
-        ", ",
-      )}
+      aria-label={describeFoundStop(found, SERVICES_SHOWN)}
       onPress={() => onPress(stop.code)}
       style={[styles.row, surfaces.ruledBelow]}
     >
-      <View style={styles.badge}>
-        <Icon name="bus" size={18} />
-      </View>
+      <View style={styles.badge}>{BUS}</View>
       <View style={styles.words}>
-        <Text>{marked.name}</Text>
+        <Text>{highlights ? <Highlighted segments={highlights.name} /> : stop.name}</Text>
         <Text variant="caption" weight="regular" colour="muted">
-          {marked.code} · {marked.road}
+          {highlights ? <Highlighted segments={highlights.code} variant="caption" /> : stop.code}
+          {" · "}
+          {highlights ? <Highlighted segments={highlights.road} variant="caption" /> : stop.road}
         </Text>
-        <View style={styles.services}>
-          {shown.map((serviceNo) => (
-            <Text key={serviceNo} variant="caption" weight="semibold" colour="muted" style={styles.service}>
-              {serviceNo}
-            </Text>
-          ))}
-          {more > 0 && <Text variant="caption" colour="muted">{`+${more}`}</Text>}
-        </View>
+        <ServiceChips serviceNos={stop.serviceNos} />
       </View>
-      {distance === null ? (
-        <Icon name="chevron-forward" size={18} colour="muted" />
+      {metres === undefined ? (
+        CHEVRON
       ) : (
         <Text variant="caption" colour="muted" tabular>
-          {distance}
+          {formatDistance(metres)}
         </Text>
       )}
     </Touchable>
   );
-}
+});
+
+const ServiceChips = memo(function ServiceChips({ serviceNos }: { serviceNos: string[] }): ReactElement {
+  const styles = useStyles();
+  const more = serviceNos.length - SERVICES_SHOWN;
+  return (
+    <View style={styles.services}>
+      {serviceNos.slice(0, SERVICES_SHOWN).map((serviceNo, index) => (
+        <Text key={index} variant="caption" weight="semibold" colour="muted" style={styles.service}>
+          {serviceNo}
+        </Text>
+      ))}
+      {more > 0 && <Text variant="caption" colour="muted">{`+${more}`}</Text>}
+    </View>
+  );
+});
 
 const useStyles = themedStyles(({ colours }) => ({
   row: { flexDirection: "row", alignItems: "center", gap: 12, paddingVertical: 10 },

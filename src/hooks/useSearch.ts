@@ -1,0 +1,36 @@
+import { useEffect, useMemo } from "react";
+import type { Catalogue } from "@/domain/network";
+import { cleanQuery } from "@/domain/search/query";
+import { nearbyResults, search, type SearchResults } from "@/domain/search/search";
+import { buildSearchIndex, type SearchIndex } from "@/domain/search/searchIndex";
+import { useRequiredCatalogue } from "./useBusData";
+import { useAppSelector } from "./useStore";
+
+/** In milliseconds: after the screen has been painted, and before a finger has found the first key. */
+const INDEXING_DELAY = 50;
+
+const indexes = new WeakMap<Catalogue, SearchIndex>();
+
+/** What matches the typed text or, with none, what is nearest the map's centre. Undefined until the database opens. */
+export function useSearch(typed: string): SearchResults | undefined {
+  const catalogue = useRequiredCatalogue();
+  const query = cleanQuery(typed);
+  const origin = useAppSelector(({ map }) => (query === "" ? map.centre : map.searchOrigin));
+
+  useEffect(() => {
+    const timer = setTimeout(() => catalogue && indexOf(catalogue), INDEXING_DELAY);
+    return () => clearTimeout(timer);
+  }, [catalogue]);
+
+  return useMemo(
+    () =>
+      catalogue && (query === "" ? nearbyResults(catalogue.stops, origin) : search(indexOf(catalogue), query, origin)),
+    [catalogue, origin, query],
+  );
+}
+
+function indexOf(catalogue: Catalogue): SearchIndex {
+  const index = indexes.get(catalogue) ?? buildSearchIndex(catalogue);
+  indexes.set(catalogue, index);
+  return index;
+}
