@@ -1,8 +1,9 @@
+import { useCallback } from "react";
 import type { Arrival } from "@/domain/arrivals/arrival";
 import { REFRESH_INTERVAL } from "@/domain/arrivals/timing";
 import type { Feed } from "@/domain/feed/feed";
 import type { ArrivalSource } from "@/services/arrivals/ArrivalSource";
-import { type Poll, usePolledFeed, usePolledFeeds } from "./usePolling";
+import { type ManualPoll, type Poll, useManualPolls, usePolledFeed, usePolledFeeds } from "./usePolling";
 import { useServices } from "./useServices";
 
 /** A stop's arrivals, shared by every screen. While not `isWanted`, it gives what is held and asks for nothing. */
@@ -15,6 +16,13 @@ export function useArrivalsAtStops(stopCodes: readonly string[], isWanted: boole
   const { arrivals } = useServices();
   const polls = stopCodes.map((stopCode) => arrivalsPoll(arrivals, stopCode));
   return usePolledFeeds(polls, isWanted);
+}
+
+/** Gives a way to ask about a stop at a time of the caller's choosing. */
+export function useManualArrivals(): (stopCode: string) => ManualPoll<Arrival[]> {
+  const { arrivals } = useServices();
+  const manually = useManualPolls();
+  return useCallback((stopCode) => manually(arrivalsPoll(arrivals, stopCode)), [arrivals, manually]);
 }
 
 function arrivalsPoll(source: ArrivalSource, stopCode: string): Poll<Arrival[]> {

@@ -34,6 +34,23 @@ export function usePolledFeeds<Value>(polls: readonly Poll<Value>[], isWanted: b
   return useQueries({ queries: polls.map((poll) => queryFor(poll, isPolling)), combine });
 }
 
+export interface ManualPoll<Value> {
+  held: () => PollLog<Value> | undefined;
+  ask: () => Promise<PollLog<Value>>;
+}
+
+/** For a screen that times its own requests. Their answers reach every feed with the same key. */
+export function useManualPolls(): <Value>(poll: Poll<Value>) => ManualPoll<Value> {
+  const client = useQueryClient();
+  return useCallback(
+    (poll) => {
+      const query = { ...queryFor(poll, false), staleTime: 0 };
+      return { held: () => client.getQueryData(query.queryKey), ask: () => client.fetchQuery(query) };
+    },
+    [client],
+  );
+}
+
 /** Gives a way to poll everything in view now, unless LTA has asked for a pause. */
 export function useRefreshFeeds(): () => Promise<void> {
   const client = useQueryClient();
