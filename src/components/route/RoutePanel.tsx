@@ -1,0 +1,87 @@
+import { memo, type ReactElement, useState } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import type { Track } from "@/domain/route/track";
+import { countOf } from "@/domain/text";
+import { MARGIN } from "@/theme/metrics";
+import { TimingsNotice } from "../timings/TimingsNotice";
+import { BottomSheet } from "../ui/BottomSheet";
+import { Button } from "../ui/Button";
+import { layout } from "../ui/layout";
+import { Notice } from "../ui/Notice";
+import { useSurfaces } from "../ui/surfaces";
+import { DirectionSwitch } from "./DirectionSwitch";
+import { FocusTimings } from "./FocusTimings";
+import { FullLadder } from "./FullLadder";
+import { Ladder, type LadderProps } from "./Ladder";
+import { ServiceFacts } from "./ServiceFacts";
+import { Stepper } from "./Stepper";
+
+/** At rest the panel shows this many stops, of which up to two come before the focus. */
+const NEARBY_STOPS = 4;
+const STOPS_BEFORE = 2;
+
+interface RoutePanelProps extends LadderProps {
+  tracks: readonly Track[];
+  /** Says why the route did not open where it was asked to. */
+  caveat: string | null;
+  /** At rest, and pulled up. */
+  heights: readonly number[];
+  isPulledUp: boolean;
+  onPull: (isUp: boolean) => void;
+}
+
+export const RoutePanel = memo(function RoutePanel(props: RoutePanelProps): ReactElement {
+  const { tracks, caveat, heights, isPulledUp, onPull, ...ladder } = props;
+  const { focus, live, onFocus, onOpenStop } = ladder;
+  const { calls } = focus.track;
+  const surfaces = useSurfaces();
+  const { bottom } = useSafeAreaInsets();
+  const [showsTimetable, setShowsTimetable] = useState(false);
+  const showsEveryStop = isPulledUp && !showsTimetable;
+  const firstNearby = Math.max(0, focus.call.sequence - 1 - STOPS_BEFORE);
+
+  const pull = (isUp: boolean): void => {
+    setShowsTimetable(false);
+    onPull(isUp);
+  };
+
+  return (
+    <BottomSheet label="Route" heights={heights} level={Number(isPulledUp)} onLevelChange={(level) => pull(level > 0)}>
+      <ScrollView
+        style={showsEveryStop && styles.aboveLadder}
+        contentContainerStyle={!showsEveryStop && { paddingBottom: bottom }}
+      >
+        <View style={styles.controls}>
+          <DirectionSwitch tracks={tracks} focus={focus} onFocus={onFocus} />
+          <View style={[surfaces.card, styles.card]}>
+            <Stepper focus={focus} onFocus={onFocus} onOpenStop={onOpenStop} />
+            <FocusTimings focus={focus} live={live} />
+          </View>
+          {caveat !== null && <Notice tone="accent" icon="information-circle-outline" title={caveat} />}
+          <TimingsNotice feed={live.feed} />
+        </View>
+        {isPulledUp ? (
+          <ServiceFacts focus={focus} isOpen={showsTimetable} onToggle={() => setShowsTimetable(!showsTimetable)} />
+        ) : (
+          <>
+            <Ladder {...ladder} calls={calls.slice(firstNearby, firstNearby + NEARBY_STOPS)} />
+            <Button shape="link" label={`All ${countOf(calls.length, "stop")}`} onPress={() => pull(true)} />
+          </>
+        )}
+      </ScrollView>
+      {showsEveryStop && (
+        <View style={[layout.fill, surfaces.ruledAbove]}>
+          <FullLadder {...ladder} />
+        </View>
+      )}
+    </BottomSheet>
+  );
+});
+
+const styles = StyleSheet.create({
+  // With large text the controls scroll, and leave the ladder its share.
+  aboveLadder: { flexGrow: 0, flexShrink: 0, maxHeight: "54%" },
+  controls: { gap: 8, paddingHorizontal: MARGIN, paddingBottom: 8 },
+  card: { padding: 8 },
+});
