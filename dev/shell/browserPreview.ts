@@ -39,6 +39,8 @@ export function createPreview(): Preview {
       // A browser has no secure store.
       secrets: AsyncStorage,
       entitlements: createTestStore(controls),
+      // Nor has it a home screen.
+      widgets: { publish: async () => {}, offer: null },
     },
   };
 }

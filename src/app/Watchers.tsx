@@ -4,6 +4,7 @@ import { useLocationWatch } from "@/hooks/useLocation";
 import { useRefreshOnResume } from "@/hooks/usePolling";
 import { useProRecheck } from "@/hooks/usePro";
 import { useStorageReport } from "@/hooks/useStorageReport";
+import { useWidgetWatch } from "@/hooks/useWidgetWatch";
 
 /** What runs for as long as the app does. A leaf, so that its renders cost the screens nothing. */
 export function Watchers(): null {
@@ -13,5 +14,6 @@ export function Watchers(): null {
   useProRecheck();
   useFavouriteStopRefresh();
   useStorageReport();
+  useWidgetWatch();
   return null;
 }

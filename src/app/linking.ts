@@ -30,7 +30,8 @@ function stateFor(link: Link): State {
     case "pro":
       return { routes: [tabs("Settings"), { name: "Upgrade" }] };
     case "widgets":
-      return { routes: [tabs("Settings"), { name: "Widgets" }] };
+      // It is the Stop widget that links here, for a stop to be chosen.
+      return { routes: [tabs("Settings"), { name: "Widgets", params: { kind: "stop" } }] };
     case "nowhere":
       return { routes: [tabs("Glance"), { name: "NotFound" }] };
   }

@@ -2,6 +2,7 @@ import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import type { CompositeScreenProps, NavigatorScreenParams } from "@react-navigation/native";
 import type { StackScreenProps } from "@react-navigation/stack";
 import type { Direction } from "@/domain/network";
+import type { WidgetKind } from "@/domain/widgets/brief";
 
 /** A `stopCode` opens that stop's sheet over the tab. */
 export type TabParams = {
@@ -17,7 +18,7 @@ export type StackParams = {
   FavouriteEditor: { stopCode: string; favouriteId?: string };
   Upgrade: undefined;
   MapStyle: undefined;
-  Widgets: undefined;
+  Widgets: { kind: WidgetKind } | undefined;
   About: undefined;
   NotFound: undefined;
 };

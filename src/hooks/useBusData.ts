@@ -1,8 +1,8 @@
-import { useQuery } from "@tanstack/react-query";
+import { useQuery, type UseQueryOptions } from "@tanstack/react-query";
 import { useCallback } from "react";
 import type { StopNamer } from "@/domain/arrivals/wording";
 import type { Catalogue, StopCall } from "@/domain/network";
-import type { DataVersions } from "@/services/busData/BusData";
+import type { BusData, DataVersions } from "@/services/busData/BusData";
 import { useServices } from "./useServices";
 
 /** Starts the key of every query that reads the database, so that an update can renew them all. */
@@ -27,9 +27,11 @@ export function useStopNamer(): StopNamer {
 
 /** None until the database has answered. */
 export function useCallsAt(stopCode: string): StopCall[] {
-  const { busData } = useServices();
-  const { data } = useQuery({ queryKey: [BUS_DATA, "calls", stopCode], queryFn: () => busData.getCallsAt(stopCode) });
-  return data ?? NO_CALLS;
+  return useQuery(callsQuery(useServices().busData, stopCode)).data ?? NO_CALLS;
+}
+
+export function callsQuery(busData: BusData, stopCode: string): UseQueryOptions<StopCall[]> {
+  return { queryKey: [BUS_DATA, "calls", stopCode], queryFn: () => busData.getCallsAt(stopCode) };
 }
 
 export function useDataVersions(): DataVersions | undefined {

@@ -7,6 +7,7 @@ import type { IncidentSource } from "./incidents/IncidentSource";
 import type { LocationSource } from "./location/LocationSource";
 import type { MapService } from "./map/MapService";
 import type { KeyValueStore } from "./storage/KeyValueStore";
+import type { HomeWidgets } from "./widgets/HomeWidgets";
 
 /** Everything outside the app. Each entry point hands in its own. */
 export interface Services {
@@ -23,4 +24,5 @@ export interface Services {
   secrets: KeyValueStore;
   /** Null in a build with no billing, which can never grant Pro. */
   entitlements: Entitlements | null;
+  widgets: HomeWidgets;
 }

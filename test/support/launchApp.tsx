@@ -41,6 +41,7 @@ export async function launchApp({ link = "/", now = MORNING, position, respond, 
   const storage = memoryStorage(storedBy(options));
   const store = createTestStore(controls);
   store.confirmWith(async () => true);
+  const widgets = { publish: jest.fn(async () => {}), offer: jest.fn(async () => true) };
 
   let locationListener: LocationListener;
   const watchLocation = (listener: LocationListener) => {
@@ -60,7 +61,16 @@ export async function launchApp({ link = "/", now = MORNING, position, respond, 
 
   render(
     <App
-      services={{ ...controlled, busData, map, storage, secrets: storage, entitlements: store, ...options.services }}
+      services={{
+        ...controlled,
+        busData,
+        map,
+        storage,
+        secrets: storage,
+        entitlements: store,
+        widgets,
+        ...options.services,
+      }}
     />,
   );
   await settle();
@@ -75,6 +85,7 @@ export async function launchApp({ link = "/", now = MORNING, position, respond, 
     map,
     storage,
     store,
+    widgets,
     setControls: (change: Partial<ControlValues>) => step(() => controls.set(change)),
     moveRider: (to: LatLon) => step(() => locationListener.onPosition(to)),
     moveMap: (camera) => step(() => map.moveTo(camera)),

@@ -7,6 +7,7 @@ import { AccentPicker } from "../settings/AccentPicker";
 import { ThemePreview } from "../settings/ThemePreview";
 import { Icon, type IconName } from "../ui/Icon";
 import { Text } from "../ui/Text";
+import { ExampleWidget } from "../widgets/ExampleWidget";
 
 /** What Pro gives, drawn by the real parts and there to be tried. */
 export function ProShowcase(): ReactElement {
@@ -26,6 +27,7 @@ function Stage({ accent, onAccentChange }: { accent: Accent; onAccentChange: (ac
       <Feature icon="color-palette" title="Eight accent colours" detail="Tap one to try it" />
       <AccentPicker value={accent} onChange={onAccentChange} />
       <Feature icon="grid" title="Home screen widgets" detail="Your next bus, without opening Tiba" />
+      <ExampleWidget />
     </View>
   );
 }

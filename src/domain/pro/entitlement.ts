@@ -21,11 +21,15 @@ export function verifiedEntitlement(isPro: boolean, now: Instant): Entitlement {
   return { isPro, productId: PRO_PRODUCT_ID, verifiedAt: time, checkedAt: time };
 }
 
+export function graceEndsAt({ verifiedAt }: Entitlement): Instant {
+  return Date.parse(verifiedAt) + GRACE_PERIOD;
+}
+
 /** What a cached entitlement is worth now, with no word from the store. Once lapsed, only the store renews it. */
 export function agedEntitlement(cached: Entitlement, now: Instant): Entitlement {
   const latestSeen = Math.max(now, Date.parse(cached.checkedAt));
   const isClockSetBack = latestSeen - now > CLOCK_DRIFT;
-  const isInGrace = latestSeen - Date.parse(cached.verifiedAt) <= GRACE_PERIOD;
+  const isInGrace = latestSeen <= graceEndsAt(cached);
   return {
     ...cached,
     isPro: cached.isPro && isInGrace && !isClockSetBack,
