@@ -5,6 +5,9 @@ import brand from "./src/theme/brand.json";
 const APP_ID = "sg.tiba.app";
 const SPLASH_IMAGE = "./assets/icons/splash.png";
 const ADAPTIVE_ICON = "./assets/icons/adaptive-icon.png";
+const WIDGET_FONTS = ["500Medium", "600SemiBold", "700Bold"].map(
+  (weight) => `./node_modules/@expo-google-fonts/inter/${weight}/Inter_${weight}.ttf`,
+);
 
 const config: ExpoConfig = {
   name: "Tiba",
@@ -45,6 +48,8 @@ const config: ExpoConfig = {
     ],
     ["expo-secure-store", { faceIDPermission: false }],
     ["react-native-maps", { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_KEY }],
+    ["./plugins/withAndroidWidgets", { fonts: WIDGET_FONTS }],
+    ["./plugins/withIosWidgets", { fonts: WIDGET_FONTS }],
   ],
   extra: {
     accountKey: process.env.DATAMALL_ACCOUNT_KEY ?? "",
