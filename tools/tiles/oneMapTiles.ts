@@ -7,13 +7,14 @@ import { coveringTiles, type TileAddress, tilePath } from "@/domain/map/tile";
 import type { SourceFolder } from "../source/sourceFolder";
 import { tileAt } from "./coverage";
 import { PALETTES } from "./draw/palettes";
-import type { TileMaker } from "./tileMaker";
+import { PALETTE_PNG, type TileMaker } from "./tileMaker";
 
 export const ONEMAP_TILE_PIXELS = 256;
 
 export const ONEMAP_MIN_ZOOM = 11;
 /** Its tile at zoom 11 is mostly sea. */
 const SINGAPORE_STRAIT = { lat: 1.2, lon: 103.8 };
+const PHOTO_QUALITY = 65;
 const QUARTERS = [
   [0, 0],
   [1, 0],
@@ -64,8 +65,6 @@ export function oneMapTiles(source: SourceFolder): TileMaker {
 
   return async (style, address) => {
     const picture = await pictureOf(style, address);
-    return (
-      style === "satellite" ? picture.jpeg({ quality: 70 }) : picture.png({ palette: true, dither: 0, effort: 3 })
-    ).toBuffer();
+    return (style === "satellite" ? picture.jpeg({ quality: PHOTO_QUALITY }) : picture.png(PALETTE_PNG)).toBuffer();
   };
 }

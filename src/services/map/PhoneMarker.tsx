@@ -26,7 +26,6 @@ export const PhoneMarker = memo(function PhoneMarker(marker: MapMarker<ReactNode
       onPress={onPress && (() => onPress())}
       stopPropagation={onPress !== undefined}
       pointerEvents={onPress ? "auto" : "none"}
-      accessibilityLabel={label ?? undefined}
     >
       <View
         collapsable={false}

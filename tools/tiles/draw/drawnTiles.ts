@@ -52,6 +52,7 @@ export function drawnTiles(source: SourceFolder): TileMaker {
     onSea(sheet, 1, () => drawSea(sheet));
     drawLabels(sheet, labelsAt(address.z));
 
-    return encodeTile(sheet.context.getImageData(0, 0, DRAWN_TILE_PIXELS, DRAWN_TILE_PIXELS).data, style, address.z);
+    const { data } = sheet.context.getImageData(0, 0, DRAWN_TILE_PIXELS, DRAWN_TILE_PIXELS);
+    return encodeTile(Buffer.from(data.buffer), style, address.z);
   };
 }

@@ -1,10 +1,12 @@
 import sharp from "sharp";
 import type { MapStyle } from "@/domain/map/mapStyle";
-import { memoise } from "@/domain/map/memoise";
+import { memoise, memoiseAsync } from "@/domain/map/memoise";
 import { DRAWN_TILE_PIXELS } from "@/domain/map/tile";
+import { PALETTE_PNG } from "../tileMaker";
 import { type Channels, channelsOf, colourDistance, mix } from "./colour";
 import { type Palette, PALETTES, trackColour } from "./palettes";
 
+const SHAPE = { width: DRAWN_TILE_PIXELS, height: DRAWN_TILE_PIXELS, channels: 4 } as const;
 const JPEG = { quality: 48, quantisationTable: 3, overshootDeringing: true };
 /** Hard squeezing takes several times as long. It pays only on the close zooms, which are most of a pack. */
 const SQUEEZE_FROM_ZOOM = 14;
@@ -12,27 +14,33 @@ const SQUEEZE_FROM_ZOOM = 14;
 /** An in-between shade any closer than this to another adds bytes but no smoothness. */
 const SMALLEST_STEP = 8;
 
-export function encodeTile(pixels: Uint8ClampedArray, style: MapStyle, zoom: number): Promise<Buffer> {
-  const raw = { width: DRAWN_TILE_PIXELS, height: DRAWN_TILE_PIXELS, channels: 4 } as const;
+export function encodeTile(pixels: Buffer, style: MapStyle, zoom: number): Promise<Buffer> {
   const isSqueezed = zoom >= SQUEEZE_FROM_ZOOM;
   if (style === "satellite") {
-    return sharp(pixels, { raw })
+    return sharp(pixels, { raw: SHAPE })
       .removeAlpha()
       .jpeg({ ...JPEG, trellisQuantisation: isSqueezed })
       .toBuffer();
   }
+  const shadeCount = snapToShades(pixels, style);
+  if (shadeCount === 1) return plainTile(`#${pixels.toString("hex", 0, 3)}`);
   // Sixteen shades or fewer fit two pixels to a byte.
-  const colours = snapToShades(pixels, style) <= 16 ? 16 : 256;
-  return sharp(pixels, { raw })
-    .png({ colours, dither: 0, effort: 3, compressionLevel: isSqueezed ? 9 : 6 })
-    .toBuffer();
+  const options = { ...PALETTE_PNG, colours: shadeCount <= 16 ? 16 : 256, compressionLevel: isSqueezed ? 9 : 6 };
+  return sharp(pixels, { raw: SHAPE }).png(options).toBuffer();
 }
+
+/** About a third of all tiles are open sea or bare land. */
+const plainTile = memoiseAsync((background: string) =>
+  sharp({ create: { ...SHAPE, background } })
+    .png({ ...PALETTE_PNG, colours: 16 })
+    .toBuffer(),
+);
 
 /**
  * Holds every tile of a style to the same few shades. That makes them small, and unlike choosing colours tile by tile
  * it shifts no flat colour at a tile's edge and loses no small badge. Returns how many shades it used.
  */
-function snapToShades(pixels: Uint8ClampedArray, style: MapStyle): number {
+function snapToShades(pixels: Buffer, style: MapStyle): number {
   const nearestShade = shadeFinder(style);
   const words = new Int32Array(pixels.buffer, pixels.byteOffset, pixels.length / 4);
   const used = new Set<number>();

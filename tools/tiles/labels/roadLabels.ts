@@ -1,3 +1,4 @@
+import { groupBy } from "@/domain/collections";
 import { atZoom, type ByZoom } from "../draw/sheet";
 import { roadRank, type RoadRank } from "../draw/transport";
 import { type Path, pointsPerMetre, resample, scalePoint } from "../geometry";
@@ -20,7 +21,7 @@ export const EXPRESSWAY_NAMES: RoadNames = { ranks: ["expressway"], sizes: [0, 0
 export const MAIN_ROAD_NAMES: RoadNames = { ranks: ["arterial", "avenue"], sizes: [0, 0, 0, 0, 0, 9.5, 10, 10.5] };
 export const STREET_NAMES: RoadNames = { ranks: ["street"], sizes: [0, 0, 0, 0, 0, 0, 0, 9.5] };
 
-const JOIN_METRES = 8;
+const JOIN_GAP = 8 * pointsPerMetre(0);
 const SHIELDS_FROM_ZOOM = 12;
 const SHIELD_SPACING = 300;
 const SHIELD_TRY_EVERY = 20;
@@ -53,15 +54,18 @@ function wholeRoads(
   zoom: number,
   nameOf: (road: Properties) => string,
 ): { name: string; path: Path }[] {
-  const pieces = new Map<string, Path[]>();
-  for (const { properties, paths } of layers("roads").all) {
+  const pieces = layers("roads").all.filter(({ properties }) => {
     const rank = roadRank(properties);
-    if (!rank || !ranks.includes(rank) || properties.ramp || properties.brunnel === "tunnel") continue;
-    const name = nameOf(properties);
-    if (name) pieces.set(name, [...(pieces.get(name) ?? []), ...paths]);
-  }
-  return [...pieces]
-    .flatMap(([name, paths]) => joinPaths(paths, JOIN_METRES * pointsPerMetre(0)).map((path) => ({ name, path })))
+    return rank && ranks.includes(rank) && !properties.ramp && properties.brunnel !== "tunnel";
+  });
+  return [...groupBy(pieces, ({ properties }) => nameOf(properties))]
+    .filter(([name]) => name)
+    .flatMap(([name, road]) =>
+      joinPaths(
+        road.flatMap(({ paths }) => paths),
+        JOIN_GAP,
+      ).map((path) => ({ name, path })),
+    )
     .sort((one, other) => other.path.length - one.path.length)
     .map(({ name, path }) => ({ name, path: path.map((point) => scalePoint(point, 2 ** zoom)) }));
 }
