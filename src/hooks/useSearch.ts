@@ -12,7 +12,7 @@ const INDEXING_DELAY = 50;
 const indexes = new WeakMap<Catalogue, SearchIndex>();
 
 /** What matches the typed text or, with none, what is nearest the map's centre. Undefined until the database opens. */
-export function useSearch(typed: string): SearchResults | undefined {
+export function useSearch(typed: string, scope: "everything" | "stops"): SearchResults | undefined {
   const catalogue = useRequiredCatalogue();
   const query = cleanQuery(typed);
   const origin = useAppSelector(({ map }) => (query === "" ? map.centre : map.searchOrigin));
@@ -22,11 +22,12 @@ export function useSearch(typed: string): SearchResults | undefined {
     return () => clearTimeout(timer);
   }, [catalogue]);
 
-  return useMemo(
-    () =>
-      catalogue && (query === "" ? nearbyResults(catalogue.stops, origin) : search(indexOf(catalogue), query, origin)),
-    [catalogue, origin, query],
-  );
+  return useMemo(() => {
+    if (!catalogue) return undefined;
+    if (query === "") return nearbyResults(catalogue.stops, origin);
+    const index = indexOf(catalogue);
+    return search(scope === "stops" ? { ...index, services: [] } : index, query, origin);
+  }, [catalogue, origin, query, scope]);
 }
 
 function indexOf(catalogue: Catalogue): SearchIndex {

@@ -1,12 +1,17 @@
-import { type ReactElement, type ReactNode, type Ref, Suspense, useState } from "react";
+import { StatusBar } from "expo-status-bar";
+import { type ReactElement, type ReactNode, type Ref, Suspense, useMemo, useState } from "react";
 import { Image, StyleSheet, View } from "react-native";
+import type { MapStyle } from "@/domain/map/mapStyle";
 import type { MapHandle, MapScene, MapStatus } from "@/domain/map/surface";
+import { useIsScreenVisible } from "@/hooks/useDevice";
 import { useMapCredit } from "@/hooks/useMapArt";
 import { useServices } from "@/hooks/useServices";
 import { useMapStyle } from "@/hooks/useSettings";
-import { themedStyles } from "@/theme/theme";
+import { themedStyles, useTheme } from "@/theme/theme";
 import { Text } from "../ui/Text";
 import { MapStatusCard } from "./MapStatusCard";
+
+const DARK_STYLES: readonly MapStyle[] = ["night", "satellite"];
 
 interface BaseMapProps extends Omit<MapScene<ReactNode>, "mapStyle" | "onStatusChange"> {
   ref?: Ref<MapHandle>;
@@ -20,10 +25,20 @@ export function BaseMap(scene: BaseMapProps): ReactElement {
   const credit = useMapCredit(mapStyle);
   const [status, setStatus] = useState<MapStatus>({ kind: "ready" });
   const [attempt, setAttempt] = useState(0);
+  const isVisible = useIsScreenVisible();
+
+  // A marker is drawn again only when its look changes, and a new theme changes them all.
+  const { scheme, accent } = useTheme();
+  const markers = useMemo(
+    () => scene.markers.map((marker) => ({ ...marker, look: `${marker.look}/${scheme}/${accent}` })),
+    [accent, scene.markers, scheme],
+  );
+
   return (
     <View style={styles.map}>
+      {isVisible && status.kind === "ready" && <StatusBar style={DARK_STYLES.includes(mapStyle) ? "light" : "dark"} />}
       <Suspense>
-        <Surface key={attempt} mapStyle={mapStyle} onStatusChange={setStatus} {...scene} />
+        <Surface key={attempt} mapStyle={mapStyle} onStatusChange={setStatus} {...scene} markers={markers} />
       </Suspense>
       <View style={[styles.uncovered, scene.padding]}>
         {status.kind !== "ready" && <MapStatusCard status={status} onRetry={() => setAttempt(attempt + 1)} />}

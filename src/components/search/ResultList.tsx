@@ -1,4 +1,4 @@
-import { type ReactElement, startTransition, useEffect, useRef, useState } from "react";
+import { type ReactElement, type ReactNode, startTransition, useEffect, useRef, useState } from "react";
 import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { type ResultRow, resultRows } from "@/domain/search/rows";
 import type { SearchResults } from "@/domain/search/search";
@@ -15,7 +15,8 @@ const TYPING_PAUSE = 300;
 
 export interface ResultLinks {
   onOpenStop: (stopCode: string) => void;
-  onOpenService: (serviceNo: string) => void;
+  /** Without it, only stops are searched for. */
+  onOpenService?: (serviceNo: string) => void;
 }
 
 /** A keystroke draws one screenful. The rest follows when the typing pauses. */
@@ -35,9 +36,9 @@ export function ResultList({
   }, [query]);
 
   // Keyed by place, so that a row is given new words and not built again.
-  const draw = (row: ResultRow, place: number): ReactElement => {
+  const draw = (row: ResultRow, place: number): ReactNode => {
     if ("stop" in row) return <StopRow key={place} {...row} onPress={onOpenStop} />;
-    if ("service" in row) return <ServiceResult key={place} {...row} onPress={onOpenService} />;
+    if ("service" in row) return onOpenService && <ServiceResult key={place} {...row} onPress={onOpenService} />;
     return (
       <View key={place} style={styles.title}>
         <SectionTitle>{row.title}</SectionTitle>

@@ -14,7 +14,7 @@ const SKELETON_WIDTHS = ["70%", "52%", "64%", "46%", "58%"] as const;
 
 /** All that can stand beneath the search field. */
 export function SearchOutcome({ typed, ...links }: { typed: string } & ResultLinks): ReactElement {
-  const results = useSearch(typed);
+  const results = useSearch(typed, links.onOpenService ? "everything" : "stops");
   if (useCatalogue()?.stops.length === 0) return <NoBusData />;
   if (!results) return <LoadingRows />;
 
@@ -30,7 +30,7 @@ export function SearchOutcome({ typed, ...links }: { typed: string } & ResultLin
       return (
         <NothingFound
           title="No results"
-          message={`Nothing matches “${tidyText(typed)}”. Try a stop name, a road, a bus number or the 5-digit code on the stop’s sign.`}
+          message={`Nothing matches “${tidyText(typed)}”. Check the spelling, or try a landmark, a road or the 5-digit code on the stop’s sign.`}
         />
       );
     default:
