@@ -60,8 +60,11 @@ export function nearest<Place extends LatLon>(
 ): Nearby<Place>[] {
   const found: Nearby<Place>[] = [];
   for (const place of places) {
+    const limit = found[count - 1]?.metres ?? Infinity;
+    // Most places are too far by latitude alone, which takes no trigonometry to see.
+    if (Math.abs(place.lat - origin.lat) * RADIANS_PER_DEGREE * EARTH_RADIUS_METRES > limit) continue;
     const metres = metresBetween(origin, place);
-    if (metres >= (found[count - 1]?.metres ?? Infinity)) continue;
+    if (metres >= limit) continue;
     const further = found.findIndex((other) => other.metres > metres);
     found.splice(further < 0 ? found.length : further, 0, { place, metres });
     if (found.length > count) found.pop();
