@@ -52,6 +52,10 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ["dev/index.ts"],
+    rules: { "@typescript-eslint/no-require-imports": "off" },
+  },
+  {
     files: ["index.ts", "src/**/*.{ts,tsx}"],
     ignores: TESTS,
     rules: {

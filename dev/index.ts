@@ -2,7 +2,9 @@ import { registerRootComponent } from "expo";
 import { createElement } from "react";
 import { type Preview, PreviewShell } from "./shell/PreviewShell";
 
-const { createPreview }: { createPreview: () => Preview } = require("./shell/browserPreview");
+// Required, not imported: a browser cannot load the phone's libraries, nor a phone the browser's.
+const { createPreview }: { createPreview: () => Preview } =
+  process.env.EXPO_OS === "web" ? require("./shell/browserPreview") : require("./shell/phonePreview");
 
 const preview = createPreview();
 

@@ -6,7 +6,7 @@ import { createZipDatasetSource } from "@/services/dataset/zipDatasetSource";
 import { createIncidentSource } from "@/services/incidents/dataMallIncidents";
 import type { LocationSource } from "@/services/location/LocationSource";
 import type { Services } from "@/services/Services";
-import { apiPath, datasetPath } from "../server/protocol";
+import { apiPath, type ApiScenario, datasetPath } from "../server/protocol";
 import { type Controls, followControl, PLACES } from "./controls";
 
 export interface Surroundings {
@@ -59,6 +59,10 @@ export function createControlledServices(surroundings: Surroundings): Controlled
   };
 }
 
+export function standInAccess(serverUrl: string, scenario: ApiScenario): { baseUrl: string; accountKey: string } {
+  return { baseUrl: serverUrl + apiPath(scenario), accountKey: "stand-in" };
+}
+
 function failToConnect(): Promise<never> {
   return Promise.reject(new Error("The control panel is in flight mode."));
 }
@@ -67,7 +71,7 @@ function controlledDataMall({ controls, serverUrl, fetch, liveDataMall }: Surrou
   return {
     get(path, query) {
       const { api } = controls.get();
-      const standIn = createDataMall({ baseUrl: serverUrl + apiPath(api), accountKey: "stand-in", fetch });
+      const standIn = createDataMall({ ...standInAccess(serverUrl, api), fetch });
       return (api === "normal" && liveDataMall ? liveDataMall : standIn).get(path, query);
     },
   };

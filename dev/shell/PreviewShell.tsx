@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useEffect, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { initialWindowMetrics } from "react-native-safe-area-context";
 import { App } from "@/app/App";
@@ -23,12 +23,17 @@ export interface Preview {
   controls: Controls;
   config: PreviewConfig;
   onReset: () => void;
+  /** Fetches what a phone would already hold, after which the preview works offline. */
+  loadTheRest?: () => Promise<void>;
 }
 
 /** The app with its control panel: beside it on a desk, and behind a slim strip on a phone. */
-export function PreviewShell({ services, controls, config, onReset }: Preview): ReactElement {
+export function PreviewShell({ services, controls, config, onReset, loadTheRest }: Preview): ReactElement {
   const isDesk = useWindowDimensions().width >= NARROWEST_DESK;
   const [isPanelOpen, setIsPanelOpen] = useState(false);
+  const [isLoading, setIsLoading] = useState(loadTheRest !== undefined);
+  useEffect(() => void Promise.allSettled([loadTheRest?.()]).then(() => setIsLoading(false)), [loadTheRest]);
+
   const summary = joinParts([config.isSample && "Sample data", config.isLive ? "Live buses" : "Simulated buses"]);
   const panel = <ControlPanel controls={controls} summary={summary} onReset={onReset} />;
   // Made once, so that opening the panel does not render the app again.
@@ -43,8 +48,8 @@ export function PreviewShell({ services, controls, config, onReset }: Preview): 
           onPress={() => setIsPanelOpen(!isPanelOpen)}
           style={[styles.strip, isDesk && styles.statusBar]}
         >
-          <Text variant="caption" maxFontSizeMultiplier={1} style={styles.stripText}>
-            {joinParts([summary, !isDesk && (isPanelOpen ? "Hide controls" : "Controls")])}
+          <Text variant="caption" maxFontSizeMultiplier={1} numberOfLines={1} style={styles.stripText}>
+            {joinParts([summary, isLoading && "Loading", !isDesk && (isPanelOpen ? "Hide controls" : "Controls")])}
           </Text>
         </Touchable>
         <View role="main" style={styles.app}>

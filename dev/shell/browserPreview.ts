@@ -10,6 +10,8 @@ import { createTestStore } from "../store/testStore";
 import { createBrowserConnectivity } from "./browserConnectivity";
 import type { Preview } from "./PreviewShell";
 
+const FIRST_SCREEN_ALLOWANCE = 500;
+
 export function createPreview(): Preview {
   const config: PreviewConfig = JSON.parse(document.getElementById(PREVIEW_CONFIG_ID)?.textContent ?? "");
   const serverUrl = window.location.origin;
@@ -20,6 +22,10 @@ export function createPreview(): Preview {
     config,
     controls,
     onReset: () => void AsyncStorage.clear().then(() => window.location.assign("/")),
+    loadTheRest: async () => {
+      await new Promise((resolve) => setTimeout(resolve, FIRST_SCREEN_ALLOWANCE));
+      await Promise.all([busData.getVersions(), map.preload()]);
+    },
     services: {
       ...createControlledServices({
         controls,
@@ -29,11 +35,7 @@ export function createPreview(): Preview {
         location: createDeviceLocation(),
         connectivity: createBrowserConnectivity(),
       }),
-      // A phone holds all of its map. The catalogue is the last thing that a first screen asks for, so load it then.
-      busData: {
-        ...busData,
-        getCatalogue: () => busData.getCatalogue().finally(() => void map.preload().catch(() => {})),
-      },
+      busData,
       map,
       storage: AsyncStorage,
       // A browser has no secure store.
