@@ -22,7 +22,7 @@ export function UpgradeScreen({ navigation }: StackProps<"Upgrade">): ReactEleme
       <ScreenBody>
         <ProShowcase />
         <Text variant="label" weight="regular" colour="muted" centred>
-          One purchase, no subscription. The store shows the price before you pay.
+          One purchase. No subscription.
         </Text>
       </ScreenBody>
       <Footer>

@@ -15,6 +15,11 @@ export function foldText(text: string): string {
     .replace(/[‐-―−]/g, "-");
 }
 
+/** Keeps a figure and its unit on one line. */
+export function unbroken(text: string): string {
+  return text.replaceAll(" ", "\u00A0");
+}
+
 /** "1 stop", "2 stops". */
 export function countOf(count: number, noun: string): string {
   return `${count} ${noun}${count === 1 ? "" : "s"}`;

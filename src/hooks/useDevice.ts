@@ -1,9 +1,11 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect } from "react";
-import { AccessibilityInfo, AppState } from "react-native";
+import { AccessibilityInfo, AppState, useWindowDimensions } from "react-native";
 import { connectionChanged, foregroundChanged, reducedMotionChanged } from "@/store/deviceSlice";
 import { useServices } from "./useServices";
 import { useAppDispatch, useAppSelector } from "./useStore";
+
+const NARROWEST_FULL_LAYOUT = 370;
 
 export function useIsOnline(): boolean {
   return useAppSelector((state) => state.device.isOnline);
@@ -15,6 +17,11 @@ export function useIsForeground(): boolean {
 
 export function usePrefersReducedMotion(): boolean {
   return useAppSelector((state) => state.device.prefersReducedMotion);
+}
+
+/** True on the smallest phones, where a card must say the same in less room. */
+export function useIsNarrow(): boolean {
+  return useWindowDimensions().width < NARROWEST_FULL_LAYOUT;
 }
 
 /** False while this screen is covered by another, or the app is in the background. */

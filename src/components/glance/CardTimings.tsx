@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { Arrival } from "@/domain/arrivals/arrival";
 import { timingOf } from "@/domain/arrivals/timing";
@@ -7,7 +7,7 @@ import type { CardContent } from "@/domain/favourites/cardContent";
 import type { Feed } from "@/domain/feed/feed";
 import { joinParts } from "@/domain/text";
 import { TimingsNotice } from "../timings/TimingsNotice";
-import { AccentChip, Chip, CHIP_HEIGHT } from "../ui/Chip";
+import { Chip, CHIP_HEIGHT } from "../ui/Chip";
 import { layout } from "../ui/layout";
 import { Notice } from "../ui/Notice";
 import { Text } from "../ui/Text";
@@ -18,9 +18,11 @@ interface CardTimingsProps {
   content: CardContent;
   feed: Feed<unknown>;
   wording: WordingContext;
+  /** Ends the line of later buses. */
+  aside: ReactNode;
 }
 
-export function CardTimings({ serviceNos, content, feed, wording }: CardTimingsProps): ReactElement {
+export function CardTimings({ serviceNos, content, feed, wording, aside }: CardTimingsProps): ReactElement {
   const [first, ...later] = content.buses;
   const isStale = feed.status !== "live";
   return (
@@ -37,11 +39,7 @@ export function CardTimings({ serviceNos, content, feed, wording }: CardTimingsP
             {first ? "No later bus reported" : joinParts(serviceNos)}
           </Text>
         )}
-        {content.leave !== null && (
-          <View style={styles.leave}>
-            <AccentChip icon="walk" label={content.leave} />
-          </View>
-        )}
+        <View style={styles.aside}>{aside}</View>
       </View>
       <TimingsNotice feed={feed} />
       {content.lostServices !== null && <Notice icon="information-circle-outline" title={content.lostServices} />}
@@ -73,5 +71,5 @@ function LaterBus({
 
 const styles = StyleSheet.create({
   later: { minHeight: CHIP_HEIGHT, alignContent: "center", columnGap: 6 },
-  leave: { marginLeft: "auto", flexShrink: 1 },
+  aside: { marginLeft: "auto", flexShrink: 1 },
 });

@@ -4,13 +4,15 @@ import { cardContent, isStopRemoved, speakPlace } from "@/domain/favourites/card
 import type { Favourite } from "@/domain/favourites/favourite";
 import { arrivalsFor, leaveBy } from "@/domain/favourites/firstBuses";
 import { formatDistance } from "@/domain/geo";
-import { joinParts } from "@/domain/text";
+import { joinParts, unbroken } from "@/domain/text";
 import { useArrivals } from "@/hooks/useArrivals";
 import { useCallsAt, useCatalogue } from "@/hooks/useBusData";
+import { useIsNarrow } from "@/hooks/useDevice";
 import { useMetresTo } from "@/hooks/useLocation";
 import { useWording } from "@/hooks/useWording";
 import { MARGIN } from "@/theme/metrics";
 import { CountdownRing } from "../timings/CountdownRing";
+import { AccentChip, CHIP_HEIGHT } from "../ui/Chip";
 import { layout } from "../ui/layout";
 import { Notice } from "../ui/Notice";
 import { useSurfaces } from "../ui/surfaces";
@@ -35,6 +37,7 @@ export const FavouriteCard = memo(function FavouriteCard(props: FavouriteCardPro
   const { favourite, isInView, onOpenStop, onEdit } = props;
   const { label, stopCode, stopName, stopPosition, serviceNos } = favourite;
   const surfaces = useSurfaces();
+  const isNarrow = useIsNarrow();
   const isRemoved = isStopRemoved(stopCode, useCatalogue());
   const feed = useArrivals(stopCode, isInView && !isRemoved);
   const calls = useCallsAt(stopCode);
@@ -44,6 +47,7 @@ export const FavouriteCard = memo(function FavouriteCard(props: FavouriteCardPro
   const wording = useWording(arrivals.flatMap((bus) => [bus.estimatedAt, leaveBy(bus, metres ?? 0)]));
   const content = cardContent({ favourite, feed, arrivals, calls, metres }, wording);
   const edit = (): void => onEdit(favourite);
+  const leaveChip = !isRemoved && content.leave !== null && <AccentChip icon="walk" label={content.leave} />;
 
   return (
     <Touchable
@@ -54,26 +58,38 @@ export const FavouriteCard = memo(function FavouriteCard(props: FavouriteCardPro
       onLongPress={edit}
       style={[surfaces.card, styles.card]}
     >
-      <View style={[layout.row, styles.header, surfaces.ruledBelow]}>
-        <View style={styles.place}>
-          <Text variant="headline">{label}</Text>
-          <Text variant="caption" colour="muted">
-            {joinParts([stopName, stopCode, metres !== null && formatDistance(metres)])}
-          </Text>
+      <View style={[styles.header, surfaces.ruledBelow]}>
+        <View style={[layout.row, styles.title]}>
+          <View style={[layout.wrappingRow, styles.label]}>
+            <Text variant="headline" style={layout.shrink}>
+              {label}
+            </Text>
+            {isNarrow && leaveChip}
+          </View>
+          {!isRemoved && <CountdownRing feed={feed} />}
         </View>
-        {!isRemoved && <CountdownRing feed={feed} />}
+        <Text variant="caption" colour="muted">
+          {joinParts([stopName, stopCode, metres !== null && unbroken(formatDistance(metres))])}
+        </Text>
       </View>
       {isRemoved ? (
         <Notice icon="remove-circle-outline" title="Stop removed" details={["Buses no longer call here."]} />
       ) : (
-        <CardTimings serviceNos={serviceNos} content={content} feed={feed} wording={wording} />
+        <CardTimings
+          serviceNos={serviceNos}
+          content={content}
+          feed={feed}
+          wording={wording}
+          aside={!isNarrow && leaveChip}
+        />
       )}
     </Touchable>
   );
 });
 
 const styles = StyleSheet.create({
-  card: { padding: MARGIN, gap: 12 },
-  header: { paddingBottom: 12 },
-  place: { flex: 1, gap: 2 },
+  card: { padding: MARGIN, paddingTop: 10, gap: 12 },
+  header: { gap: 1, paddingBottom: 12 },
+  title: { minHeight: CHIP_HEIGHT },
+  label: { flex: 1, justifyContent: "space-between" },
 });

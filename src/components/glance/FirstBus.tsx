@@ -5,6 +5,7 @@ import type { Arrival } from "@/domain/arrivals/arrival";
 import { timingOf } from "@/domain/arrivals/timing";
 import type { WordingContext } from "@/domain/arrivals/wording";
 import { joinParts } from "@/domain/text";
+import { useIsNarrow } from "@/hooks/useDevice";
 import { RADIUS } from "@/theme/metrics";
 import { themedStyles } from "@/theme/theme";
 import { BusBadges } from "../timings/BusBadges";
@@ -27,6 +28,7 @@ interface FirstBusProps {
 /** The line of a card that answers "when is my bus coming?". Its stand-ins below keep the same height. */
 export function FirstBus({ bus, visit, isStale, wording: { now, display, nameOf } }: FirstBusProps): ReactElement {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   const destination = nameOf(bus.destinationCode);
   const heading = bus.destinationCode === bus.stopCode ? "Loop service" : destination && `to ${destination}`;
   return (
@@ -35,10 +37,10 @@ export function FirstBus({ bus, visit, isStale, wording: { now, display, nameOf 
         <ServiceNumber service={bus} variant="heading" colour={isStale ? "muted" : "text"} />
       </View>
       <View style={styles.details}>
-        <Text variant="label" colour={isStale ? "muted" : "text"}>
+        <Text variant={isNarrow ? "caption" : "label"} colour={isStale ? "muted" : "text"}>
           {joinParts([heading, visit]) || " "}
         </Text>
-        <BusBadges bus={bus} display={display} isStale={isStale} isWorded />
+        <BusBadges bus={bus} display={display} isStale={isStale} isWorded={!isNarrow} />
       </View>
       <View style={styles.figure}>
         <TimingFigure timing={timingOf(bus, now, display.timeFormat)} isStale={isStale} rank="card" />
@@ -79,7 +81,8 @@ export function LoadingFirstBus(): ReactElement {
 }
 
 const useStyles = themedStyles(({ colours }) => ({
-  line: { columnGap: 10 },
+  // Tall enough for a destination of two lines on a narrow phone.
+  line: { alignContent: "center", columnGap: 10, minHeight: 50, marginVertical: -3 },
   plate: {
     alignItems: "center",
     justifyContent: "center",

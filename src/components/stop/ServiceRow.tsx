@@ -50,9 +50,9 @@ export const ServiceRow = memo(function ServiceRow({ row, feed, onPress }: Servi
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", flexWrap: "wrap", columnGap: 4, minHeight: 68, paddingTop: 12, paddingBottom: 10 },
+  row: { flexDirection: "row", flexWrap: "wrap", columnGap: 4, minHeight: 68, paddingTop: 14, paddingBottom: 10 },
   // The footnote takes the row's padding, so that its coming and going moves nothing.
-  footnoted: { paddingBottom: 0 },
+  footnoted: { paddingTop: 8, paddingBottom: 4 },
   service: { flexGrow: 1, flexBasis: 100, gap: 3 },
   destination: { marginLeft: 24 },
   footnote: { width: "100%", textAlign: "right" },

@@ -28,10 +28,10 @@ export function StopActions({
       style={styles.strip}
       contentContainerStyle={styles.actions}
     >
-      <Button shape="pill" tone="primary" icon="star" label="Favourite" onPress={onFavourite} />
+      <Button shape="tile" tone="primary" icon="star" label="Favourite" onPress={onFavourite} />
       {opposite && (
         <Button
-          shape="pill"
+          shape="tile"
           icon="swap-horizontal"
           label="Opposite"
           aria-label={`Opposite stop, ${opposite.name}`}
@@ -52,7 +52,7 @@ interface ToggleProps extends Pick<ButtonProps, "icon" | "label"> {
 function Toggle({ icon, label, isOn, onChange }: ToggleProps): ReactElement {
   return (
     <Button
-      shape="pill"
+      shape="tile"
       role="switch"
       aria-checked={isOn}
       icon={isOn ? "checkmark-circle" : icon}
@@ -64,5 +64,5 @@ function Toggle({ icon, label, isOn, onChange }: ToggleProps): ReactElement {
 
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, flexShrink: 0 },
-  actions: { gap: 8, paddingHorizontal: MARGIN, paddingBottom: 4 },
+  actions: { flexGrow: 1, gap: 6, paddingHorizontal: MARGIN, paddingBottom: 4 },
 });

@@ -1,12 +1,12 @@
 import { type ReactElement, useCallback, useMemo, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { PixelRatio, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { BoardRow } from "@/domain/arrivals/board";
 import { isStopRemoved } from "@/domain/favourites/cardContent";
 import { formatDistance } from "@/domain/geo";
 import { type BusStop, type Direction, STOP_CODE } from "@/domain/network";
 import { oppositeStop } from "@/domain/oppositeStop";
-import { joinParts } from "@/domain/text";
+import { joinParts, unbroken } from "@/domain/text";
 import { useCatalogue } from "@/hooks/useBusData";
 import { useMetresTo } from "@/hooks/useLocation";
 import { BottomSheet } from "../ui/BottomSheet";
@@ -17,6 +17,9 @@ import { StopActions } from "./StopActions";
 import { StopBoard } from "./StopBoard";
 
 const GAP_ABOVE_FULL_SHEET = 12;
+
+/** Past this the heading fills a half-open sheet, so it opens in full. */
+const LARGE_TEXT_SCALE = 1.4;
 
 /** The height at which the sheet opens, in a screen of this height. */
 export function openingHeight(screenHeight: number): number {
@@ -46,7 +49,7 @@ interface StopSheetProps extends StopSheetLinks {
 export function StopSheet(props: StopSheetProps): ReactElement {
   const { stopCode, screenHeight, isModal, onOpenService, onFavourite, onOpenStop, onClose, onBack } = props;
   const { top } = useSafeAreaInsets();
-  const [level, setLevel] = useState(0);
+  const [level, setLevel] = useState(PixelRatio.getFontScale() > LARGE_TEXT_SCALE ? 1 : 0);
   const [showsHours, setShowsHours] = useState(false);
 
   const catalogue = useCatalogue();
@@ -101,7 +104,7 @@ function StopHeading({ stopCode, stop }: { stopCode: string; stop: BusStop | und
         {stop?.name ?? "Bus stop"}
       </Text>
       <Text variant="caption" colour="muted">
-        {joinParts([stopCode, stop?.road, metres !== null && formatDistance(metres)])}
+        {joinParts([stopCode, stop?.road, metres !== null && unbroken(formatDistance(metres))])}
       </Text>
     </View>
   );

@@ -13,12 +13,14 @@ const TONES = {
   danger: { fill: "dangerTint", ink: "danger" },
 } satisfies Record<string, { fill: ColourName; ink: ColourName }>;
 
+const LABEL_VARIANTS = { block: "body", pill: "label", tile: "caption", link: "body" } as const;
+
 export interface ButtonProps extends Omit<TouchableProps, "children"> {
   label: string;
   icon?: IconName;
   tone?: keyof typeof TONES;
-  /** A "link" is its label alone, with no fill. */
-  shape?: "block" | "pill" | "link";
+  /** A "tile" has its icon above its label. A "link" has no fill. */
+  shape?: keyof typeof LABEL_VARIANTS;
   isBusy?: boolean;
 }
 
@@ -43,9 +45,9 @@ export function Button({
       {isBusy ? (
         <ActivityIndicator color={colours[ink]} aria-hidden />
       ) : (
-        icon && <Icon name={icon} size={16} colour={ink} />
+        icon && <Icon name={icon} size={shape === "tile" ? 18 : 16} colour={ink} />
       )}
-      <Text variant={shape === "pill" ? "label" : "body"} weight="semibold" colour={ink} centred style={styles.label}>
+      <Text variant={LABEL_VARIANTS[shape]} weight="semibold" colour={ink} centred style={styles.label}>
         {label}
       </Text>
     </Touchable>
@@ -63,6 +65,14 @@ const styles = StyleSheet.create({
   },
   block: { minHeight: 50, paddingHorizontal: 20, paddingVertical: 8, borderRadius: RADIUS.card },
   pill: { paddingHorizontal: 14, borderRadius: RADIUS.round },
+  tile: {
+    flexDirection: "column",
+    flexGrow: 1,
+    gap: 2,
+    paddingHorizontal: 4,
+    paddingVertical: 7,
+    borderRadius: RADIUS.field,
+  },
   link: { borderRadius: RADIUS.chip },
   label: { flexShrink: 1 },
 });
