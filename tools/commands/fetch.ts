@@ -2,11 +2,11 @@
 import path from "node:path";
 import { setTimeout } from "node:timers/promises";
 import { parseArgs } from "node:util";
-import { Presets, SingleBar } from "cli-progress";
 import { singaporeWallClock } from "@/domain/time";
 import { DATAMALL_URL } from "@/services/datamall/dataMall";
-import type { Addresses, FetchJob } from "../fetch/fetchJob";
+import type { Addresses } from "../fetch/fetchJob";
 import { fetchSource } from "../fetch/fetchSource";
+import { createProgressBars } from "../fetch/progressBars";
 import { FETCHED_SOURCE_DIR } from "../source/sourceFolder";
 import { packCoverage } from "../tiles/coverage";
 import { runCommand } from "./runCommand";
@@ -24,16 +24,7 @@ runCommand(async () => {
   const folder = setting && setting !== "sample" ? path.resolve(setting) : FETCHED_SOURCE_DIR;
   console.log(`Downloading into ${folder}. If this stops, run it again to carry on.`);
 
-  const bars = new Map<string, SingleBar>();
-  const stopBars = (): void => bars.forEach((bar) => bar.stop());
-  const onProgress: FetchJob["onProgress"] = (label, done, total) => {
-    if (!bars.has(label)) {
-      stopBars();
-      bars.set(label, startBar(label, total));
-    }
-    bars.get(label)?.update(done);
-  };
-
+  const { onProgress, stop } = createProgressBars();
   await fetchSource(
     { addresses: ADDRESSES, accountKey: process.env.DATAMALL_ACCOUNT_KEY, wait: setTimeout, onProgress },
     {
@@ -41,13 +32,6 @@ runCommand(async () => {
       date: singaporeWallClock(Date.now()).toISOString().slice(0, "yyyy-MM-dd".length),
       tilesFor: (stops) => (flags["bus-only"] ? [] : packCoverage(stops, "full")),
     },
-  ).finally(stopBars);
+  ).finally(stop);
   console.log('Done. "npm run data" builds from it.');
 });
-
-function startBar(label: string, total: number | null): SingleBar {
-  const format = total === null ? `${label}: {value} rows` : `${label} {bar} {value}/{total}, {eta_formatted} left`;
-  const bar = new SingleBar({ format, noTTYOutput: true, notTTYSchedule: 30_000 }, Presets.shades_classic);
-  bar.start(total ?? Infinity, 0);
-  return bar;
-}

@@ -26,5 +26,5 @@ export const MAX_ZIPPED_BYTES = 20 * MEGABYTE;
 export const MAX_UNPACKED_BYTES = 100 * MEGABYTE;
 export const MAX_ZIP_ENTRIES = 100;
 
-/** In characters. The longest real line, a route with its shape, has under 2,000. */
+/** In characters. The longest real line, a route with its shape, has about 2,000. */
 export const MAX_LINE_LENGTH = 100_000;
