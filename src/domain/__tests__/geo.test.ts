@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { CITY_CENTRE, formatDistance, metresBetween, nearest } from "../geo";
 import { oppositeStop } from "../oppositeStop";
 

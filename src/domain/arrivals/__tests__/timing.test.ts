@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { anArrival, MORNING, singapore } from "../../../../test/support/records";
 import { compareServiceNos } from "../../serviceNumber";
 import { formatClock, MINUTE, SECOND } from "../../time";

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { aCall, aFavourite, anArrival, MORNING } from "../../../../test/support/records";
 import { buildBoard } from "../../arrivals/board";
 import { DEFAULT_SETTINGS } from "../../settings";

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { aFavourite } from "../../../../test/support/records";
 import { DEFAULT_SETTINGS } from "../../settings";
 import { ENTITLEMENT_FORMAT, FAVOURITES_FORMAT, SETTINGS_FORMAT } from "../formats";

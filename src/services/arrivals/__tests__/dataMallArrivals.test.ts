@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { FetchFailure } from "@/domain/feed/fetchFailure";
 import { reply } from "../../../../test/support/fakeLta";
 import { anArrival, MORNING } from "../../../../test/support/records";
