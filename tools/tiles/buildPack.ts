@@ -10,9 +10,9 @@ import { encodePack } from "./encodePack";
 import { hasOneMapTiles, ONEMAP_TILE_PIXELS } from "./oneMapTiles";
 import { type TileSet, WORKERS } from "./tileSet";
 
-/** Marina Bay, which has sea, parks, roads and rail. */
-const THUMBNAIL_TILE = tileAt({ lat: 1.285, lon: 103.86 }, 13);
-const THUMBNAIL_PIXELS = 256;
+/** A stretch of the East Coast with sea, park, streets and an expressway. Its corner is a share of the tile's side. */
+const THUMBNAIL_TILE = tileAt({ lat: 1.305, lon: 103.92 }, 14);
+const THUMBNAIL_CORNER = 0.42;
 
 export async function buildHeader(
   tiles: TileSet,
@@ -20,8 +20,9 @@ export async function buildHeader(
   coverage: readonly TileAddress[],
 ): Promise<PackHeader> {
   const tileSize = hasOneMapTiles(tiles.source, style) ? ONEMAP_TILE_PIXELS : DRAWN_TILE_PIXELS;
+  const corner = Math.round(tileSize * THUMBNAIL_CORNER);
   const thumbnail = await sharp(await tiles.tile(style, THUMBNAIL_TILE))
-    .extract({ left: 0, top: tileSize - THUMBNAIL_PIXELS, width: THUMBNAIL_PIXELS, height: THUMBNAIL_PIXELS })
+    .extract({ left: corner, top: corner, width: tileSize / 2, height: tileSize / 2 })
     .jpeg()
     .toBuffer();
   return {

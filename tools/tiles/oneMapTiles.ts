@@ -1,10 +1,12 @@
 import { existsSync } from "node:fs";
+import { readFile } from "node:fs/promises";
 import path from "node:path";
 import sharp, { type Sharp } from "sharp";
 import type { MapStyle } from "@/domain/map/mapStyle";
 import { memoiseAsync } from "@/domain/map/memoise";
 import { coveringTiles, type TileAddress, tilePath } from "@/domain/map/tile";
 import type { SourceFolder } from "../source/sourceFolder";
+import { colourAt } from "./colourAt";
 import { tileAt } from "./coverage";
 import { PALETTES } from "./draw/palettes";
 import { PALETTE_PNG, type TileMaker } from "./tileMaker";
@@ -12,8 +14,7 @@ import { PALETTE_PNG, type TileMaker } from "./tileMaker";
 export const ONEMAP_TILE_PIXELS = 256;
 
 export const ONEMAP_MIN_ZOOM = 11;
-/** Its tile at zoom 11 is mostly sea. */
-const SINGAPORE_STRAIT = { lat: 1.2, lon: 103.8 };
+const OFF_EAST_COAST = { lat: 1.28, lon: 103.93 };
 const PHOTO_QUALITY = 65;
 const QUARTERS = [
   [0, 0],
@@ -37,8 +38,10 @@ export function oneMapTiles(source: SourceFolder): TileMaker {
     path.join(oneMapFolder(source), style, `${tilePath(address)}.png`);
 
   const seaColour = memoiseAsync(async (style: MapStyle) => {
-    const file = fileOf(style, tileAt(SINGAPORE_STRAIT, ONEMAP_MIN_ZOOM));
-    return existsSync(file) ? (await sharp(file).stats()).dominant : PALETTES[style].ground.water;
+    const file = fileOf(style, tileAt(OFF_EAST_COAST, ONEMAP_MIN_ZOOM));
+    return existsSync(file)
+      ? colourAt(await readFile(file), OFF_EAST_COAST, ONEMAP_MIN_ZOOM)
+      : PALETTES[style].ground.water;
   });
 
   const pictureOf = async (style: MapStyle, { z, x, y }: TileAddress): Promise<Sharp> => {

@@ -19,7 +19,7 @@ export interface TileSet {
   tile: (style: MapStyle, address: TileAddress) => Promise<Uint8Array>;
 }
 
-/** Each holds its own copy of the layers, about 1 GB for the real ones. */
+/** Each holds its own copy of the layers, about 700 MB for the real ones. */
 export const WORKERS = 2;
 const IDLE_WORKER_MS = 300_000;
 

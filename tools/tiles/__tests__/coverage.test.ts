@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { SERVICE_AREA } from "@/domain/geo";
 import { MAX_ZOOM, MIN_ZOOM, visibleBounds } from "@/domain/map/camera";
 import { tilePath } from "@/domain/map/tile";

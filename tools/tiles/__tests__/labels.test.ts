@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { PALETTES } from "../draw/palettes";
 import { createSheet } from "../draw/sheet";
 import { chooseLabels } from "../labels/chooseLabels";

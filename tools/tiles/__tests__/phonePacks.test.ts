@@ -5,8 +5,8 @@ import { CITY_CENTRE } from "@/domain/geo";
 import { MAP_STYLES } from "@/domain/map/mapStyle";
 import { tilePath } from "@/domain/map/tile";
 import { EMPTY_PACK_ID, packInMemory, readTilePack } from "@/domain/map/tilePack";
-import { colourAt } from "../../../test/support/tilePixels";
 import { scratchFolder } from "../../../test/support/tinyIsland";
+import { colourAt } from "../colourAt";
 import { packCoverage, tileAt } from "../coverage";
 import { writePhonePacks } from "../phonePacks";
 
@@ -26,7 +26,7 @@ async function saveOneMapTile(address, background) {
 
 beforeAll(async () => {
   jest.spyOn(process.stderr, "write").mockReturnValue(true);
-  await saveOneMapTile(tileAt({ lat: 1.2, lon: 103.8 }, 11), SEA);
+  await saveOneMapTile(tileAt({ lat: 1.28, lon: 103.93 }, 11), SEA);
   await saveOneMapTile(tileAt(CITY_CENTRE, 11), CITY);
   writeFileSync(path.join(source.path, "map/onemap/logo.png"), "logo");
   await writePhonePacks(null, "overview", output);
@@ -53,10 +53,11 @@ test("OneMap's tiles replace an empty pack, with their size, credit and logo", (
 
 test("tiles that OneMap lacks come from their children, their parent or the sea", async () => {
   const { tiles } = readPack(output, "default");
-  const packedTile = (_, address) => tiles.find((tile) => tilePath(tile) === tilePath(address)).readImage();
-  expect(await colourAt(packedTile, "default", { lat: 1.32, lon: 103.8 }, 9)).toMatch(/^#F.C.9.$/);
-  expect(await colourAt(packedTile, "default", CITY_CENTRE, 13)).toBe(CITY);
-  expect(await colourAt(packedTile, "default", { lat: 1.2, lon: 104.09 }, 13)).toBe(SEA);
+  const packedTile = (address) => tiles.find((tile) => tilePath(tile) === tilePath(address)).readImage();
+  const packedColour = (place, zoom) => colourAt(packedTile(tileAt(place, zoom)), place, zoom);
+  expect(await packedColour({ lat: 1.32, lon: 103.8 }, 9)).toBe(CITY);
+  expect(await packedColour(CITY_CENTRE, 13)).toBe(CITY);
+  expect(await packedColour({ lat: 1.2, lon: 104.09 }, 13)).toBe(SEA);
 });
 
 test("a style that the source has no map for stays empty", () => {

@@ -36,16 +36,16 @@ const SLATE = "#5F656E";
 export const PALETTES: Record<MapStyle, Palette> = {
   default: {
     ground: {
-      land: "#F2F0EA",
+      land: "#F0EEE7",
       water: "#AED7F2",
       park: "#D5EAC8",
       wood: "#C2E0B6",
       sand: "#F3EBD5",
       campus: "#F3EBD5",
       hospital: "#F7E4E1",
-      works: "#E9E7E2",
+      works: "#E7E5DF",
       runway: "#D5D7DE",
-      building: "#E0DCD4",
+      building: "#DEDAD2",
     },
     paving: { expressway: "#FBE3A6", main: "#FFFFFF", street: "#FFFFFF", tunnel: "#F3EBD5" },
     ink: {
@@ -68,7 +68,7 @@ export const PALETTES: Record<MapStyle, Palette> = {
       grey: "#687A6B",
     },
     halo: "#FFFFFF",
-    edges: { expressway: "#E8C77E", main: "#E0DCD4", street: "#E0DCD4" },
+    edges: { expressway: "#E8C77E", main: "#DEDAD2", street: "#DEDAD2" },
     roadScale: 1,
   },
   night: {

@@ -22,7 +22,7 @@ export function unmappedRoads(routeLines: readonly Feature[], roads: readonly Fe
     .filter(({ properties }) => !["path", "track"].includes(properties.class))
     .forEach(({ paths }) => paths.forEach(pave));
 
-  const properties = propertiesSchema.parse({ class: "minor" });
+  const properties = propertiesSchema.parse({ class: "tertiary" });
   return routeLines
     .flatMap(({ paths }) => paths.flatMap(splitAtGaps))
     .flatMap((line) => {

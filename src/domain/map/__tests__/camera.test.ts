@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { CITY_CENTRE, isWithin, SERVICE_AREA } from "../../geo";
 import { clampCamera, fitCamera, isWithinLimits, MAX_ZOOM, MIN_ZOOM, viewportShowing, visibleBounds } from "../camera";
 import { project, unproject } from "../mercator";

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { packHeader } from "../../../../test/support/packHeader";
 import { encodePack } from "../../../../tools/tiles/encodePack";
 import { packInMemory, readTilePack } from "../tilePack";

@@ -1,18 +1,16 @@
-import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, renderAsync, screen, waitFor } from "@testing-library/react-native";
 import { File, Paths } from "expo-file-system";
-import { createRef } from "react";
+import { createRef, Suspense } from "react";
 import { Platform, Text } from "react-native";
 import MapView, { Marker, Polyline, UrlTile } from "react-native-maps";
 import { CITY_CENTRE, SERVICE_AREA } from "@/domain/geo";
 import { clearCache, installPacks } from "../../../../test/support/phonePacks";
-import { createTileLibrary } from "../../tiles/tileLibrary";
 import { createPhoneMap } from "../phoneMap";
-import { PhoneSurface } from "../PhoneSurface";
 
 jest.mock("react-native-maps", () => {
   const { Component } = jest.requireActual("react");
   const nativeView = () =>
-    class extends Component {
+    class NativeView extends Component {
       animateToRegion() {}
       redraw() {}
       render() {
@@ -44,9 +42,8 @@ const STOP = {
 const propsOf = (type) => screen.UNSAFE_getByType(type).props;
 
 async function showMap({ hasGoogleKey = true, packs = installPacks(), ...changes } = {}) {
+  const { Surface } = createPhoneMap({ hasGoogleKey, packs });
   const props = {
-    library: createTileLibrary(packs),
-    hasGoogleKey,
     ref: createRef(),
     mapStyle: "default",
     initialCamera: { centre: CITY_CENTRE, zoom: 16 },
@@ -57,13 +54,17 @@ async function showMap({ hasGoogleKey = true, packs = installPacks(), ...changes
     onStatusChange: jest.fn(),
     ...changes,
   };
-  const scene = (more) => <PhoneSurface {...props} {...more} />;
+  const scene = (more) => (
+    <Suspense>
+      <Surface {...props} {...more} />
+    </Suspense>
+  );
   const settle = () => waitFor(() => expect(props.onStatusChange.mock.lastCall[0].kind).not.toBe("unpacking"));
 
-  render(scene());
+  await renderAsync(scene());
   fireEvent(screen.root, "layout", { nativeEvent: { layout: { width: 400, height: 800 } } });
   await settle();
-  return { ...props, update: (more) => screen.rerender(scene(more)) };
+  return { ...props, update: (more) => screen.rerenderAsync(scene(more)) };
 }
 
 afterEach(() => {
@@ -89,7 +90,7 @@ describe("tiles", () => {
   test("change style on the same overlay", async () => {
     const { update } = await showMap();
     const overlay = screen.UNSAFE_getByType(UrlTile).instance;
-    update({ mapStyle: "night" });
+    await update({ mapStyle: "night" });
     await waitFor(() => expect(propsOf(UrlTile).tileCachePath).toContain("/night/"));
     expect(screen.UNSAFE_getByType(UrlTile).instance).toBe(overlay);
   });
@@ -207,11 +208,11 @@ describe("markers and lines", () => {
     const Bus = jest.fn(() => null);
     const { update } = await showMap({ markers: [{ ...STOP, content: <Bus /> }] });
 
-    update({ markers: [{ ...STOP, content: <Bus />, position: { lat: 1.3, lon: 103.8 } }] });
+    await update({ markers: [{ ...STOP, content: <Bus />, position: { lat: 1.3, lon: 103.8 } }] });
     expect(propsOf(Marker).coordinate).toEqual({ latitude: 1.3, longitude: 103.8 });
     expect([Bus.mock.calls.length, redraw.mock.calls.length]).toEqual([1, 0]);
 
-    update({ markers: [{ ...STOP, content: <Bus />, look: "crowded" }] });
+    await update({ markers: [{ ...STOP, content: <Bus />, look: "crowded" }] });
     expect([Bus.mock.calls.length, redraw.mock.calls.length]).toEqual([2, 1]);
   });
 
