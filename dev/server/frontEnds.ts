@@ -1,11 +1,12 @@
 import { readFile } from "node:fs/promises";
+import type { Server } from "node:http";
 import path from "node:path";
 import { Router, static as serveStatic } from "express";
 import { createProxyMiddleware } from "http-proxy-middleware";
 import { PREVIEW_CONFIG_ID, type PreviewConfig } from "./protocol";
 
 /** Serves the app itself, on the same origin as the stand-ins. */
-export type FrontEnd = (config: PreviewConfig) => Router;
+export type FrontEnd = (config: PreviewConfig, server: Server) => Router;
 
 /** The folders of an export in which every file's name holds a hash of its content. */
 const HASHED_FOLDERS = ["/_expo/static", "/assets"];
@@ -28,14 +29,18 @@ export function exportedFrontEnd(folder: string): FrontEnd {
 }
 
 export function metroFrontEnd(metroUrl: string): FrontEnd {
-  return (config) =>
-    Router()
+  return (config, server) => {
+    const proxy = createProxyMiddleware({ target: metroUrl });
+    // The proxy's `ws` option would wait for a plain request, but a tab left open reconnects its websocket first.
+    server.on("upgrade", proxy.upgrade);
+    return Router()
       .get(ANY_LINK, async (request, response, next) => {
         const isPage = request.path === "/" || request.get("Accept")?.includes("text/html");
         if (isPage) response.send(withConfig(await fetchMetroPage(metroUrl), config));
         else next();
       })
-      .use(createProxyMiddleware({ target: metroUrl, ws: true }));
+      .use(proxy);
+  };
 }
 
 export async function fetchMetroPage(metroUrl: string): Promise<string> {

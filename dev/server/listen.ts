@@ -1,5 +1,5 @@
 import { once } from "node:events";
-import { createServer, type RequestListener } from "node:http";
+import type { Server } from "node:http";
 import type { AddressInfo } from "node:net";
 
 export const LOOPBACK = "127.0.0.1";
@@ -10,9 +10,8 @@ export interface Listening {
 }
 
 /** Port 0 takes any free port. */
-export async function listen(listener: RequestListener, port: number, host: string = LOOPBACK): Promise<Listening> {
-  const server = createServer(listener).listen(port, host);
-  await once(server, "listening");
+export async function listen(server: Server, port: number, host: string = LOOPBACK): Promise<Listening> {
+  await once(server.listen(port, host), "listening");
   return {
     url: `http://${host === LOOPBACK ? "localhost" : host}:${(server.address() as AddressInfo).port}`,
     async close() {

@@ -1,4 +1,5 @@
 import { readFile } from "node:fs/promises";
+import { createServer } from "node:http";
 import cors from "cors";
 import express from "express";
 import type { BuiltDataset } from "../../tools/dataset/builtDataset";
@@ -42,15 +43,16 @@ export async function startStandInServer(options: StandInOptions): Promise<Stand
   const feed = feedForBothDates(await simulate(bundled), await simulate(update));
 
   const app = express();
+  const server = createServer(app);
   // Before CORS, so that no other origin is invited to use the key.
   if (upstream) app.use(relayRoutes(upstream));
   app.use(STAND_IN_PATHS, cors());
   app.use(apiRoutes(feed));
   app.use(datasetRoutes(await readFile(bundled.databaseFile), await readFile(update.zipFile)));
   app.use(MAP_PATH, tileRoutes(source));
-  if (frontEnd) app.use(frontEnd(config));
+  if (frontEnd) app.use(frontEnd(config, server));
 
-  return { ...(await listen(app, port, host)), config };
+  return { ...(await listen(server, port, host)), config };
 }
 
 async function simulate({ databaseFile, version }: BuiltDataset): Promise<Feed> {

@@ -1,8 +1,10 @@
+import { once } from "node:events";
 import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from "node:fs";
+import { createServer, get } from "node:http";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import express from "express";
-import { exportedFrontEnd, metroFrontEnd } from "../frontEnds";
+import { exportedFrontEnd, metroFrontEnd, type FrontEnd } from "../frontEnds";
 import { listen, type Listening } from "../listen";
 import { PREVIEW_CONFIG_ID, type PreviewConfig } from "../protocol";
 
@@ -14,6 +16,11 @@ const CONFIG: PreviewConfig = {
 };
 
 let server: Listening;
+
+function serve(frontEnd: FrontEnd) {
+  const http = createServer();
+  return listen(http.on("request", express().use(frontEnd(CONFIG, http))), 0);
+}
 
 async function configAt(link: string) {
   const page = await (await fetch(server.url + link, { headers: { Accept: "text/html" } })).text();
@@ -27,7 +34,7 @@ describe("an export", () => {
     mkdirSync(path.join(folder, "assets"));
     writeFileSync(path.join(folder, "index.html"), PAGE);
     writeFileSync(path.join(folder, "assets/sqlite.0123.wasm"), "");
-    server = await listen(express().use(exportedFrontEnd(folder)(CONFIG)), 0);
+    server = await serve(exportedFrontEnd(folder));
   });
   afterAll(() => server.close().finally(() => rmSync(folder, { recursive: true })));
 
@@ -50,13 +57,24 @@ describe("Metro", () => {
   let metro: Listening;
 
   beforeAll(async () => {
-    metro = await listen((request, response) => response.end(request.url === "/" ? PAGE : request.url), 0);
-    server = await listen(express().use(metroFrontEnd(metro.url)(CONFIG)), 0);
+    const echo = createServer((request, response) => response.end(request.url === "/" ? PAGE : request.url));
+    echo.on("upgrade", (_, socket) =>
+      socket.end("HTTP/1.1 101 OK\r\nConnection: Upgrade\r\nUpgrade: websocket\r\n\r\n"),
+    );
+    metro = await listen(echo, 0);
+    server = await serve(metroFrontEnd(metro.url));
   });
   afterAll(() => Promise.all([server.close(), metro.close()]));
 
   it.each(["/", "/stop/09041", "/stop/100%"])("opens at %s with the config in its page", async (link) => {
     expect(await configAt(link)).toEqual(CONFIG);
+  });
+
+  it("takes a websocket before any other request has reached it", async () => {
+    const request = get(`${server.url}/hot`, { headers: { Connection: "Upgrade", Upgrade: "websocket" } });
+    const [answer, socket] = await once(request, "upgrade");
+    socket.destroy();
+    expect(answer.statusCode).toBe(101);
   });
 
   it("answers everything else itself", async () => {

@@ -1,5 +1,5 @@
 import { once } from "node:events";
-import { get, type RequestListener } from "node:http";
+import { createServer, get, type RequestListener } from "node:http";
 import { sampleSource } from "../../sample/sampleSource";
 import { listen, type Listening } from "../listen";
 import { apiPath } from "../protocol";
@@ -19,7 +19,7 @@ async function startWithKey(isSample: boolean) {
 }
 
 beforeAll(async () => {
-  lta = await listen(answerAsLta, 0);
+  lta = await listen(createServer(answerAsLta), 0);
   server = await startWithKey(false);
 });
 beforeEach(() => answerAsLta.mockReset().mockImplementation((_, response) => response.end('{"Services":[]}')));

@@ -1,3 +1,4 @@
+import { createServer } from "node:http";
 import express from "express";
 import { CITY_CENTRE } from "@/domain/geo";
 import { tinyIsland } from "../../../test/support/tinyIsland";
@@ -12,7 +13,7 @@ const source = tinyIsland();
 let server;
 
 beforeAll(async () => {
-  server = await listen(express().use(MAP_PATH, tileRoutes(source)), 0);
+  server = await listen(createServer(express().use(MAP_PATH, tileRoutes(source))), 0);
 });
 afterAll(() => server.close());
 afterEach(() => jest.restoreAllMocks());
