@@ -1,5 +1,6 @@
 import { SERVICE_AREA } from "@/domain/geo";
 import { type Focus, watchedStopCode } from "@/domain/route/focus";
+import { least } from "@/domain/route/least";
 import { EMPTY_LEDGER, nextRequest, withRequest, withScoutBack } from "@/domain/route/requests";
 import { hopsWithin } from "@/domain/route/scouting";
 import { startSurvey, withAnswer } from "@/domain/route/survey";
@@ -61,7 +62,9 @@ export function watchRoute(simulator: Simulator, focus: Focus, openedAt: number,
       Promise.all(
         watch.survey.buses.map(async ({ seenAt, metres }) => {
           const buses = await trueBuses(simulator, focus.track, seenAt);
-          return buses.find((bus) => bus.isTracked && Math.abs(bus.metres - metres) < TOLERANCE_METRES)?.id;
+          const gapTo = (bus) => Math.abs(bus.metres - metres);
+          const candidates = buses.filter((bus) => bus.isTracked && gapTo(bus) < TOLERANCE_METRES);
+          return least(candidates, gapTo)?.id;
         }),
       ),
   };
@@ -102,3 +105,7 @@ export async function measureCoverage(busData: BusData) {
   }
   return totals;
 }
+
+/** The most of these times that fall within any 15 s. */
+export const busiestWindow = (times: number[]) =>
+  Math.max(...times.map((start) => times.filter((time) => time >= start && time < start + 15 * SECOND).length));

@@ -6,8 +6,10 @@ import type { Focus } from "@/domain/route/focus";
 import { callTapped } from "@/domain/route/signs";
 import type { LiveBuses } from "@/hooks/route/useLiveBuses";
 import type { RouteCamera } from "@/hooks/route/useRouteCamera";
+import { useRiderLocation } from "@/hooks/useLocation";
 import { useTheme } from "@/theme/theme";
 import { BaseMap } from "../map/BaseMap";
+import { riderMarker } from "../map/riderMarker";
 import { focusMarker } from "./lineMarkers";
 import { useBusMarkers, useLineMarkers } from "./useRouteMarkers";
 
@@ -43,6 +45,7 @@ export function RouteMap(props: RouteMapProps): ReactElement {
   const focused = useMemo(() => focusMarker(focus, () => onOpenStop(focus.call.stop.code)), [focus, onOpenStop]);
   const lineMarkers = useLineMarkers(track, viewport, onFocus);
   const busMarkers = useBusMarkers(focus, live, (viewport ?? initialCamera).zoom);
+  const rider = useRiderLocation().position;
   const isUnderFocus = ({ position, onPress }: MapMarker<ReactNode>): boolean =>
     onPress !== undefined && position === focused.position;
 
@@ -59,7 +62,13 @@ export function RouteMap(props: RouteMapProps): ReactElement {
         initialCamera={initialCamera}
         padding={padding}
         lines={lines}
-        markers={[focused, ...busMarkers, ...incidentMarkers, ...lineMarkers.filter((marker) => !isUnderFocus(marker))]}
+        markers={[
+          focused,
+          ...busMarkers,
+          ...incidentMarkers,
+          ...(rider ? [riderMarker(rider)] : []),
+          ...lineMarkers.filter((marker) => !isUnderFocus(marker)),
+        ]}
         onViewportChange={(next, isByRider) => {
           onViewportChange(next);
           if (isByRider) setFraming("rider");

@@ -2,20 +2,20 @@ import { memo, type ReactElement, useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { Track } from "@/domain/route/track";
+import { MORE_BUSES } from "@/domain/route/wording";
 import { countOf } from "@/domain/text";
 import { MARGIN } from "@/theme/metrics";
 import { TimingsNotice } from "../timings/TimingsNotice";
 import { BottomSheet } from "../ui/BottomSheet";
 import { Button } from "../ui/Button";
+import { AccentChip } from "../ui/Chip";
 import { layout } from "../ui/layout";
 import { Notice } from "../ui/Notice";
 import { useSurfaces } from "../ui/surfaces";
-import { DirectionSwitch } from "./DirectionSwitch";
-import { FocusTimings } from "./FocusTimings";
+import { FocusControls } from "./FocusControls";
 import { FullLadder } from "./FullLadder";
 import { Ladder, type LadderProps } from "./Ladder";
 import { ServiceFacts } from "./ServiceFacts";
-import { Stepper } from "./Stepper";
 
 /** At rest the panel shows this many stops, of which up to two come before the focus. */
 const NEARBY_STOPS = 4;
@@ -33,7 +33,7 @@ interface RoutePanelProps extends LadderProps {
 
 export const RoutePanel = memo(function RoutePanel(props: RoutePanelProps): ReactElement {
   const { tracks, caveat, heights, isPulledUp, onPull, ...ladder } = props;
-  const { focus, live, onFocus, onOpenStop } = ladder;
+  const { focus, live } = ladder;
   const { calls } = focus.track;
   const surfaces = useSurfaces();
   const { bottom } = useSafeAreaInsets();
@@ -53,13 +53,10 @@ export const RoutePanel = memo(function RoutePanel(props: RoutePanelProps): Reac
         contentContainerStyle={!showsEveryStop && { paddingBottom: bottom }}
       >
         <View style={styles.controls}>
-          <DirectionSwitch tracks={tracks} focus={focus} onFocus={onFocus} />
-          <View style={[surfaces.card, styles.card]}>
-            <Stepper focus={focus} onFocus={onFocus} onOpenStop={onOpenStop} />
-            <FocusTimings focus={focus} live={live} />
-          </View>
+          <FocusControls {...ladder} tracks={tracks} room={Math.min(...heights)} />
           {caveat !== null && <Notice tone="accent" icon="information-circle-outline" title={caveat} />}
           <TimingsNotice feed={live.feed} />
+          {showsEveryStop && live.hasMore && <AccentChip icon="bus" label={MORE_BUSES} />}
         </View>
         {isPulledUp ? (
           <ServiceFacts focus={focus} isOpen={showsTimetable} onToggle={() => setShowsTimetable(!showsTimetable)} />
@@ -83,5 +80,4 @@ const styles = StyleSheet.create({
   // With large text the controls scroll, and leave the ladder its share.
   aboveLadder: { flexGrow: 0, flexShrink: 0, maxHeight: "54%" },
   controls: { gap: 8, paddingHorizontal: MARGIN, paddingBottom: 8 },
-  card: { padding: 8 },
 });

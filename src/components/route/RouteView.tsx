@@ -5,6 +5,7 @@ import type { Size, Viewport } from "@/domain/map/camera";
 import type { Focus, Neighbours } from "@/domain/route/focus";
 import { uncoveredBounds } from "@/domain/route/framing";
 import type { Track } from "@/domain/route/track";
+import { MORE_BUSES } from "@/domain/route/wording";
 import { useLiveBuses } from "@/hooks/route/useLiveBuses";
 import { useRouteCamera } from "@/hooks/route/useRouteCamera";
 import { useBackButton } from "@/hooks/useBackButton";
@@ -58,7 +59,7 @@ export function RouteView(props: RouteViewProps): ReactElement {
       <View style={[styles.overMap, { marginTop: barTop, marginBottom: padding.bottom }]}>
         <RouteBar
           framing={camera.framing}
-          note={live.warning ?? (live.hasMore ? "More buses are running further from this stop" : null)}
+          note={live.warning ?? (live.hasMore ? MORE_BUSES : null)}
           onFrame={(framing) => {
             camera.setFraming(framing);
             lowerPanel();

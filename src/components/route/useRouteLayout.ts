@@ -8,7 +8,7 @@ const GAP = 8;
 const RESTING_PANEL_HEIGHT = 400;
 const LARGEST_RESTING_SHARE = 0.48;
 /** Keeps the tag of a bus at the edge of the frame on screen. */
-const TAG_ROOM = { above: 20, beside: 30 };
+const TAG_ROOM = { above: 20, beside: 22 };
 
 interface RouteLayout {
   barTop: number;

@@ -1,9 +1,9 @@
 import { ARRIVALS_SHOWN } from "../arrivals/timing";
-import type { Bounds, LatLon } from "../geo";
+import type { Bounds } from "../geo";
 import { MINUTE } from "../time";
 import type { Report } from "./report";
 import { freshReports, type Survey } from "./survey";
-import { callAt, type Track, type TrackCall } from "./track";
+import { callAt, mayCross, type Track, type TrackCall } from "./track";
 
 /** Until an answer has shown the real one. */
 const USUAL_HEADWAY = 10 * MINUTE;
@@ -58,7 +58,7 @@ export function nextScout(survey: Survey, { hops, focus, reports, requestsLeft }
 export function hasMoreBuses(survey: Survey, hops: readonly Hop[]): boolean {
   const busesOver = (some: readonly Hop[]): number => runTimeOver(some) / headwayOf(survey);
   const isBusy = survey.buses.length > 0 && busesOver(hops) > BUSES_WITHIN_REACH;
-  return isBusy && busesOver(unseen(hops, freshReports(survey))) >= 1;
+  return isBusy && busesOver(unseen(hops, freshReports(survey))) >= 0.5;
 }
 
 function unseen(hops: readonly Hop[], reports: readonly Report[]): Hop[] {
@@ -83,9 +83,4 @@ function runTimeOver(hops: readonly Hop[]): number {
 
 function sum(values: readonly number[]): number {
   return values.reduce((total, value) => total + value, 0);
-}
-
-function mayCross(from: LatLon, to: LatLon, { south, west, north, east }: Bounds): boolean {
-  const overlapsUpright = Math.max(from.lat, to.lat) >= south && Math.min(from.lat, to.lat) <= north;
-  return overlapsUpright && Math.max(from.lon, to.lon) >= west && Math.min(from.lon, to.lon) <= east;
 }

@@ -7,8 +7,10 @@ import type { Track } from "./track";
 /** A fix outlasts two missed refreshes, counted up to the newest answer and so not while offline. */
 const FIX_LIFE = 40 * SECOND;
 
-/** Two stops' answers can hold fixes a minute apart, so one bus may seem to be this much running from itself. */
-const FEED_DISAGREEMENT = 100 * SECOND;
+/** Two stops' answers can hold fixes over a minute apart, so a fast bus may seem this much running from itself. */
+const FEED_DISAGREEMENT = { usual: 90 * SECOND, most: 240 * SECOND };
+/** No bus is past a stop at which it is still due in more than this. */
+const MOST_EARLINESS = 45 * SECOND;
 /** Between fixes a bus may stand still, or gain this multiple of the time on the usual pace. */
 const PACE_SPREAD = 1.5;
 
@@ -63,13 +65,24 @@ function merge(known: readonly LiveBus[], report: Report): LiveBus[] {
     const { arrival, call, seenAt } = sighting;
     const bus = matches.get(sighting);
     return {
-      ...(bus && bus.seenAt > seenAt ? bus : sighting),
-      id: bus?.id ?? `${arrival.serviceNo}/${report.stopCode}/${seenAt}/${arrival.slot}`,
+      ...(bus ? betterOf(bus, sighting) : sighting),
+      id: bus?.id ?? `${arrival.serviceNo}/${report.stopCode}/${call.sequence}/${seenAt}/${arrival.slot}`,
       timings: { ...bus?.timings, [call.sequence]: arrival },
     };
   });
   const matched = new Set(matches.values());
   return [...seen, ...known.filter((bus) => !matched.has(bus) && !shouldBeIn(report, bus))];
+}
+
+/** The newer. Of two readings of one fix, the nearer stop's is surer of the pass. */
+function betterOf(known: Sighting, latest: Sighting): Sighting {
+  if (known.seenAt > latest.seenAt) return known;
+  const isSurer = isSameFix(known, latest) && known.call.sequence < latest.call.sequence;
+  return isSurer ? { ...known, seenAt: latest.seenAt } : latest;
+}
+
+function isSameFix({ arrival: left }: Sighting, { arrival: right }: Sighting): boolean {
+  return left.position?.lat === right.position?.lat && left.position?.lon === right.position?.lon;
 }
 
 /** Pairs each sighting with at most one known bus, likeliest pairs first. */
@@ -89,14 +102,22 @@ function match(known: readonly LiveBus[], sightings: readonly Sighting[]): Map<S
 function surpriseAt(sighting: Sighting, bus: LiveBus): number {
   const { busType, destinationCode } = bus.arrival;
   if (sighting.arrival.busType !== busType || sighting.arrival.destinationCode !== destinationCode) return Infinity;
+  if (isSameFix(sighting, bus)) return 0;
   const elapsed = sighting.seenAt - bus.seenAt;
-  return Math.abs(sighting.runTime - bus.runTime - elapsed) / leewayAfter(elapsed);
+  const areParted = isPast(bus, sighting) || isPast(sighting, bus);
+  const leeway = leewayAfter(elapsed, areParted ? FEED_DISAGREEMENT.usual : FEED_DISAGREEMENT.most);
+  return Math.abs(sighting.runTime - bus.runTime - elapsed) / leeway;
+}
+
+/** Whether one had gone by a stop well before the other was due there. */
+function isPast({ metres, seenAt }: Sighting, { call, arrival }: Sighting): boolean {
+  return metres > call.metres && arrival.estimatedAt - seenAt > MOST_EARLINESS;
 }
 
 /** True where a bus cannot have left the stretch that an answer lists in full, and is bound for its stop. */
 function shouldBeIn({ stretches, fetchedAt }: Report, bus: LiveBus): boolean {
   const elapsed = fetchedAt - bus.seenAt;
-  const furthest = bus.runTime + elapsed + leewayAfter(elapsed);
+  const furthest = bus.runTime + elapsed + leewayAfter(elapsed, FEED_DISAGREEMENT.usual);
   return (
     elapsed >= 0 &&
     stretches.some(
@@ -105,6 +126,6 @@ function shouldBeIn({ stretches, fetchedAt }: Report, bus: LiveBus): boolean {
   );
 }
 
-function leewayAfter(elapsed: number): number {
-  return FEED_DISAGREEMENT + PACE_SPREAD * Math.abs(elapsed);
+function leewayAfter(elapsed: number, disagreement: number): number {
+  return disagreement + PACE_SPREAD * Math.abs(elapsed);
 }

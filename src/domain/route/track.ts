@@ -1,4 +1,4 @@
-import { closestFraction, type LatLon, metresBetween, pointBetween } from "../geo";
+import { type Bounds, closestFraction, type LatLon, metresBetween, pointBetween } from "../geo";
 import type { Route, RouteCall, ServiceDetails } from "../network";
 import { decodePolyline } from "../polyline";
 import { SECOND } from "../time";
@@ -7,6 +7,8 @@ import { SECOND } from "../time";
 const STREET_METRES_PER_SECOND = 5.2;
 const EXPRESSWAY_METRES_PER_SECOND = 14;
 const LONGEST_STREET_HOP_METRES = 750;
+
+const METRES_PER_DEGREE = 111_000;
 
 /** A place on a route, measured from its start. */
 export interface Progress {
@@ -89,9 +91,12 @@ export interface Pass extends Progress {
 
 /** The closest spot of each segment that comes near a place. A route may go past it several times. */
 export function passesNear({ points }: Track, place: LatLon, withinMetres: number): Pass[] {
+  const reach = withinMetres / METRES_PER_DEGREE;
+  const box = { south: place.lat - reach, west: place.lon - reach, north: place.lat + reach, east: place.lon + reach };
   const passes: Pass[] = [];
   points.forEach((to, index) => {
     const from = points[index - 1] ?? to;
+    if (!mayCross(from, to, box)) return;
     const fraction = closestFraction(place, from, to);
     const offsetMetres = metresBetween(place, pointBetween(from, to, fraction));
     if (offsetMetres > withinMetres) return;
@@ -102,4 +107,10 @@ export function passesNear({ points }: Track, place: LatLon, withinMetres: numbe
     });
   });
   return passes;
+}
+
+/** Whether the box around a segment overlaps `bounds`. */
+export function mayCross(from: LatLon, to: LatLon, { south, west, north, east }: Bounds): boolean {
+  const overlapsUpright = Math.max(from.lat, to.lat) >= south && Math.min(from.lat, to.lat) <= north;
+  return overlapsUpright && Math.max(from.lon, to.lon) >= west && Math.min(from.lon, to.lon) <= east;
 }

@@ -8,6 +8,8 @@ import { describeDistance, type RouteBus } from "./approach";
 import type { Focus } from "./focus";
 import { callReached, type Track, type TrackCall } from "./track";
 
+export const MORE_BUSES = "More buses are running further from this stop";
+
 export function describeDirection({ route, last }: Track): string {
   return route.loopVia === null ? `To ${last.stop.name}` : `Loop via ${route.loopVia}`;
 }
