@@ -22,9 +22,14 @@ const config: ExpoConfig = {
   android: {
     package: APP_ID,
     adaptiveIcon: { foregroundImage: ADAPTIVE_ICON, monochromeImage: ADAPTIVE_ICON, backgroundColor: brand.blue },
-    blockedPermissions: ["SYSTEM_ALERT_WINDOW", "READ_EXTERNAL_STORAGE", "WRITE_EXTERNAL_STORAGE", "VIBRATE"].map(
-      (name) => `android.permission.${name}`,
-    ),
+    blockedPermissions: [
+      "SYSTEM_ALERT_WINDOW",
+      "READ_EXTERNAL_STORAGE",
+      "WRITE_EXTERNAL_STORAGE",
+      "VIBRATE",
+      "USE_BIOMETRIC",
+      "USE_FINGERPRINT",
+    ].map((name) => `android.permission.${name}`),
   },
   plugins: [
     [

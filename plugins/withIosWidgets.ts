@@ -1,4 +1,5 @@
 // Expo compiles a plugin's own file and nothing that it imports, so this one stands alone.
+import { createHash } from "node:crypto";
 import { copyFileSync, mkdirSync, readdirSync, writeFileSync } from "node:fs";
 import path from "node:path";
 import plist from "@expo/plist";
@@ -16,6 +17,7 @@ const SOURCE_FOLDER = "plugins/widgetExtension";
 const INFO_FILE = `${TARGET}-Info.plist`;
 const ENTITLEMENTS_FILE = `${TARGET}.entitlements`;
 const APP_GROUPS = "com.apple.security.application-groups";
+const ID_LENGTH = 24;
 
 /** The first release in which a widget can hold a button. */
 const DEPLOYMENT_TARGET = "17.0";
@@ -68,6 +70,11 @@ function findConfigurationList(project: XcodeProject): string | undefined {
 
 /** Adds the target, embedded in the app, and gives the id of its configuration list. */
 function addTarget(project: XcodeProject, sources: string[], fontNames: string[]): string {
+  // Ids are otherwise random, and no two prebuilds would give the same project.
+  let idsMade = 0;
+  project.generateUuid = (): string =>
+    createHash("sha256").update(`${TARGET}/${idsMade++}`).digest("hex").slice(0, ID_LENGTH).toUpperCase();
+
   // The app is made to depend on a new target only where these sections exist.
   project.hash.project.objects.PBXTargetDependency ??= {};
   project.hash.project.objects.PBXContainerItemProxy ??= {};
