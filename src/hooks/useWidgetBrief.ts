@@ -1,7 +1,7 @@
 import { useQueries, useQuery } from "@tanstack/react-query";
 import { type Favourite, orderFavourites } from "@/domain/favourites/favourite";
-import { FAVOURITES_SHOWN, inRememberedOrder, type WidgetBrief, widgetBrief } from "@/domain/widgets/brief";
-import { ORDER_FORMAT } from "@/domain/widgets/formats";
+import { FAVOURITES_SHOWN, type WidgetBrief, widgetBrief } from "@/domain/widgets/brief";
+import { inRememberedOrder, ORDER_FORMAT } from "@/domain/widgets/order";
 import { readRecord } from "@/services/widgets/widgetRecords";
 import { callsQuery, useCatalogue } from "./useBusData";
 import { useFavourites } from "./useFavourites";

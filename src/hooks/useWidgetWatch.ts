@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useRef } from "react";
 import { orderFavourites } from "@/domain/favourites/favourite";
 import { SECOND } from "@/domain/time";
-import { ORDER_FORMAT } from "@/domain/widgets/formats";
+import { ORDER_FORMAT } from "@/domain/widgets/order";
 import { writeIfChanged } from "@/services/widgets/widgetRecords";
 import { useIsForeground } from "./useDevice";
 import { useFavourites } from "./useFavourites";

@@ -67,8 +67,7 @@ async function showTimings({ arrivals, storage }: WidgetServices, { kind, isTapp
     });
   if (stopCodes.length === 0) return drawFeeds([], false);
 
-  // Until LTA answers, held timings are worth what they would be offline.
-  const heldFeeds = stopCodes.map((code): StopFeed => [code, { status: "offline", answer: held[code] ?? null }]);
+  const heldFeeds = stopCodes.map((code): StopFeed => [code, awaitedFeed(held[code])]);
   drawFeeds(heldFeeds, true);
   const feeds = await Promise.all(
     heldFeeds.map(async ([code, { answer }]): Promise<StopFeed> => {
@@ -82,6 +81,11 @@ async function showTimings({ arrivals, storage }: WidgetServices, { kind, isTapp
   drawFeeds(feeds, false);
   const answers = feeds.flatMap(([code, { answer }]) => (answer ? [[code, answer] as const] : []));
   await within(STORAGE_LIMIT, writeIfChanged(storage, format, Object.fromEntries(answers)), false);
+}
+
+/** Until LTA answers, held timings are worth what they would be if it never did. */
+function awaitedFeed(answer: Answer<Arrival[]> | undefined): Feed<Arrival[]> {
+  return answer ? { status: "outdated", answer, reason: "timeout" } : { status: "loading", answer: null };
 }
 
 /** One failure is enough to flag the timings, since the next try may be half an hour away. */

@@ -60,10 +60,3 @@ export function stopsToAsk(kind: WidgetKind, brief: WidgetBrief): string[] {
   const stops = kind === "glance" ? brief.favourites.map(({ stop }) => stop) : [brief.stop];
   return [...new Set(stops.flatMap((stop) => (stop && !stop.isRemoved ? stop.code : [])))];
 }
-
-/** Favourites made since `ids` were noted go last. */
-export function inRememberedOrder(favourites: readonly Favourite[], ids: readonly string[]): Favourite[] {
-  const places = new Map(ids.map((id, place) => [id, place]));
-  const placeOf = ({ id }: Favourite): number => places.get(id) ?? ids.length;
-  return [...favourites].sort((left, right) => placeOf(left) - placeOf(right) || left.manualOrder - right.manualOrder);
-}

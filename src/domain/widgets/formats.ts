@@ -7,19 +7,7 @@ import { ACCENTS, THEME_CHOICES } from "../settings";
 import { FAVOURITES_FORMAT } from "../storage/formats";
 import type { RecordFormat } from "../storage/recordFormat";
 import type { WidgetBrief, WidgetKind } from "./brief";
-
-/** For a record that can be made again, and so is dropped whole if any of it is damaged. */
-export function disposableFormat<Value>(key: string, schema: z.ZodMiniType<Value>, empty: Value): RecordFormat<Value> {
-  return {
-    key,
-    version: 1,
-    empty,
-    salvage(data) {
-      const parsed = schema.safeParse(data);
-      return { value: parsed.data ?? empty, isWhole: parsed.success };
-    },
-  };
-}
+import { disposableFormat } from "./disposableFormat";
 
 const route = { serviceNo: z.string(), operator: z.string(), originCode: z.string(), destinationCode: z.string() };
 
@@ -48,9 +36,6 @@ const briefSchema = z.object({
 });
 
 export const BRIEF_FORMAT = disposableFormat<WidgetBrief | null>("tiba.widgets.brief", briefSchema, null);
-
-/** The favourites' ids, nearest first, as Glance last had them. Empty while Glance keeps the rider's own order. */
-export const ORDER_FORMAT = disposableFormat("tiba.widgets.order", z.array(z.string()), []);
 
 const arrivalSchema = z.object({
   ...route,

@@ -4,9 +4,9 @@ import type { RouteEnds } from "../arrivals/direction";
 import type { Favourite } from "../favourites/favourite";
 import { linkUrl } from "../links";
 import { type Appearance, appearanceFor, type Scheme } from "../pro/appearance";
-import { isSameService } from "../serviceNumber";
+import { compareServiceNos, isSameService } from "../serviceNumber";
 import type { WidgetBrief, WidgetStop } from "./brief";
-import { disposableFormat } from "./formats";
+import { disposableFormat } from "./disposableFormat";
 import type { WidgetPaint } from "./picture/parts";
 import { callsBothWays, destinationName } from "./rows";
 
@@ -86,7 +86,8 @@ function placeAt({ code, name, isRemoved }: WidgetStop, title: string, routes: R
 }
 
 function chosenRoutes({ serviceNos, directions }: Favourite, stop: WidgetStop): Route[] {
-  return serviceNos.map((serviceNo) => {
+  // In number order, by which the extension breaks a tie.
+  return [...serviceNos].sort(compareServiceNos).map((serviceNo) => {
     const isThisService = (other: { serviceNo: string }): boolean => isSameService(other.serviceNo, serviceNo);
     const chosen = directions.find(isThisService);
     const operatorCode = stop.calls.find(isThisService)?.operator ?? "";

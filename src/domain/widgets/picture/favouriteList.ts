@@ -7,15 +7,15 @@ import { type BoxPart, column, row, text, type WidgetPaint, type WidgetPart } fr
 import { clockTime, noteText, serviceNumber, timeWithBadge } from "./timings";
 
 const TALLEST_ROW = 72;
-const TWO_LINE_HEIGHT = 38;
+const TWO_LINE_HEIGHT = 41;
 const RULE = 1;
 
 /** The rows share the height, and drop to one line each before any is left out. */
 export function favouriteList(rows: readonly FavouriteRow[], { width, height }: Size, paint: WidgetPaint): BoxPart {
   const { colours } = paint;
   const rowHeight = Math.min(TALLEST_ROW, Math.floor(height / rows.length)) - RULE;
-  const roomyLayout = width < NARROW ? stacked : full;
-  const layOut = rowHeight < TWO_LINE_HEIGHT ? oneLine : roomyLayout;
+  const layouts = width < NARROW ? { low: bare, tall: stacked } : { low: oneLine, tall: full };
+  const layOut = rowHeight < TWO_LINE_HEIGHT ? layouts.low : layouts.tall;
   const rule = row({ paddingLeft: PADDING }, [
     column({ width: width - 2 * PADDING, height: RULE, backgroundColor: colours.hairline }),
   ]);
@@ -51,6 +51,16 @@ function stacked(favourite: FavouriteRow, paint: WidgetPaint): BoxPart {
 
 function oneLine(favourite: FavouriteRow, paint: WidgetPaint): BoxPart {
   return row({ flex: 1, gap: 4 }, [column({ flex: 1 }, [label(favourite, paint)]), firstBus(favourite, paint)]);
+}
+
+function bare(favourite: FavouriteRow, paint: WidgetPaint): BoxPart {
+  const { colours } = paint;
+  const [bus] = favourite.buses;
+  return row({ flex: 1, gap: 5 }, [
+    column({ flex: 1 }, [text(favourite.label, 12, "semibold", colours.text)]),
+    bus && text(bus.serviceNo, 12, "bold", colours.accent),
+    bus ? clockTime(bus, 12, favourite.isStale, paint) : noteText(favourite.note, paint),
+  ]);
 }
 
 function label(favourite: FavouriteRow, { colours }: WidgetPaint): WidgetPart {

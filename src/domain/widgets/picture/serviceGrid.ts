@@ -1,16 +1,16 @@
-import { ARRIVALS_SHOWN } from "../../arrivals/timing";
 import type { Size } from "../../map/camera";
 import type { ServiceRow } from "../rows";
 import { PADDING } from "./metrics";
 import { type BoxPart, column, row, text, type WidgetPaint } from "./parts";
-import { BADGE_WIDTH, noteText, serviceNumber, TIME_WIDTH, timeWithBadge } from "./timings";
+import { noteText, serviceNumber, timeWithBadge } from "./timings";
 
-const ROW_HEIGHT = { least: 24, most: 36 };
+const ROW_HEIGHT = { least: 22, most: 36 };
 const GUTTER = 12;
 const SERVICE_WIDTH = 47;
-const LATER_TIME_WIDTH = 39;
-const DESTINATION_WIDTH = 60;
-const LEAST_CELL_WIDTH = SERVICE_WIDTH + TIME_WIDTH + BADGE_WIDTH;
+const LATER_TIME_WIDTH = { snug: 39, easy: 44 };
+
+/** How wide a cell must be to hold each further detail. */
+const WIDTH_FOR = { firstTime: 112, secondTime: 145, destination: 220, thirdTime: 280 };
 
 export interface Grid {
   cell: Size;
@@ -22,9 +22,7 @@ export interface Grid {
 /** Takes the fewest columns that hold every service. Failing that, the last cell counts the rest. */
 export function fitGrid(rows: readonly ServiceRow[], { width, height }: Size): Grid {
   const span = width - 2 * PADDING + GUTTER;
-  // A note, or the destination that tells two directions apart, needs the room of a second time.
-  const needsWords = rows.some(({ callsBothWays, note }) => callsBothWays || note);
-  const leastWidth = LEAST_CELL_WIDTH + (needsWords ? LATER_TIME_WIDTH - GUTTER : 0);
+  const leastWidth = rows.some(({ callsBothWays }) => callsBothWays) ? WIDTH_FOR.secondTime : WIDTH_FOR.firstTime;
   const mostColumns = Math.max(1, Math.floor(span / (leastWidth + GUTTER)));
   const mostRows = Math.max(1, Math.floor(height / ROW_HEIGHT.least));
 
@@ -59,18 +57,24 @@ export function serviceGrid({ cell, rowsPerColumn, shown, leftOut }: Grid, paint
 function serviceCell(service: ServiceRow, size: Size, paint: WidgetPaint): BoxPart {
   const { muted } = paint.colours;
   const [first, ...later] = service.buses;
-  const spare = size.width - LEAST_CELL_WIDTH;
-  const forTimes = spare - (service.callsBothWays ? DESTINATION_WIDTH : 0);
-  const laterSlots = Math.max(0, Math.min(ARRIVALS_SHOWN - 1, Math.floor(forTimes / LATER_TIME_WIDTH)));
-  const hasDestination = service.callsBothWays || spare - laterSlots * LATER_TIME_WIDTH >= DESTINATION_WIDTH;
-  const laterTimes = Array.from({ length: laterSlots }, (_, slot) =>
-    row({ width: LATER_TIME_WIDTH, justifyContent: "flex-end" }, [
-      text(later[slot]?.clock ?? "–", 12, "medium", muted),
-    ]),
+  const { laterWidths, hasDestination } = detailsFor(service, size.width);
+  const number = row({ width: SERVICE_WIDTH }, [serviceNumber(service, paint)]);
+  const destination = column({ flex: 1 }, [hasDestination && text(service.destination, 11, "medium", muted)]);
+  if (!first) {
+    const note = column({ flex: 1, alignItems: "flex-end" }, [noteText(service.note, paint)]);
+    return row(size, [number, size.width >= WIDTH_FOR.destination && destination, note]);
+  }
+  const laterTimes = laterWidths.map((width, slot) =>
+    row({ width, justifyContent: "flex-end" }, [text(later[slot]?.clock ?? "–", 12, "medium", muted)]),
   );
-  return row(size, [
-    row({ width: SERVICE_WIDTH }, [serviceNumber(service, paint)]),
-    column({ flex: 1 }, [hasDestination && text(service.destination, 11, "medium", muted)]),
-    ...(first ? [timeWithBadge(first, service.isStale, paint), ...laterTimes] : [noteText(service.note, paint)]),
-  ]);
+  return row(size, [number, destination, timeWithBadge(first, service.isStale, paint), ...laterTimes]);
+}
+
+function detailsFor({ callsBothWays }: ServiceRow, width: number): { laterWidths: number[]; hasDestination: boolean } {
+  const { snug, easy } = LATER_TIME_WIDTH;
+  if (width >= WIDTH_FOR.thirdTime) return { laterWidths: [easy, easy], hasDestination: true };
+  if (width >= WIDTH_FOR.destination) return { laterWidths: [easy], hasDestination: true };
+  // Telling two directions apart matters more than a second time.
+  if (callsBothWays) return { laterWidths: [], hasDestination: true };
+  return { laterWidths: width >= WIDTH_FOR.secondTime ? [snug] : [], hasDestination: false };
 }

@@ -4,8 +4,8 @@ import { crowdBadge, symbol } from "./glyphs";
 import { type BoxPart, disc, row, text, type TextPart, type WidgetPaint } from "./parts";
 
 /** Android's widgets cannot give digits one width, so times are set in boxes that can hold the widest. */
-export const TIME_WIDTH = 45;
-export const BADGE_WIDTH = 14;
+const TIME_WIDTH = 45;
+const BADGE_WIDTH = 14;
 
 export function serviceNumber(service: Pick<Service, "serviceNo" | "operator">, paint: WidgetPaint): BoxPart {
   return row({ gap: 4 }, [
