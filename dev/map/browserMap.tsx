@@ -1,5 +1,7 @@
 import { lazy, type ReactNode } from "react";
+import { CITY_CENTRE } from "@/domain/geo";
 import { MAP_STYLES } from "@/domain/map/mapStyle";
+import { type TileAddress, tileAt } from "@/domain/map/tile";
 import type { MapService, MapSurfaceProps } from "@/services/map/MapService";
 import { packDetails } from "@/services/map/packDetails";
 import { createTileStore } from "./tileStore";
@@ -32,6 +34,15 @@ export function createBrowserMap(serverUrl: string): BrowserMap {
         await store.header(style);
         await store.loadOverview(style);
       }
+      await Promise.all(openingTiles().map((address) => store.loadTile("default", address, () => true)));
     },
   };
+}
+
+/** A screenful of the city centre at each zoom beyond the overview's, so that the map opens sharp even offline. */
+function openingTiles(): TileAddress[] {
+  return [14, 15, 16].flatMap((z) => {
+    const { x, y } = tileAt(CITY_CENTRE, z);
+    return [-1, 0, 1].flatMap((across) => [-2, -1, 0, 1, 2].map((down) => ({ z, x: x + across, y: y + down })));
+  });
 }

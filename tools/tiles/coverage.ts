@@ -22,11 +22,6 @@ export function packCoverage(stops: readonly LatLon[], depth: PackDepth): TileAd
   return zooms.flatMap((zoom) => (zoom < MAX_TILE_ZOOM ? tilesOverServiceArea(zoom) : tilesNear(stops, zoom)));
 }
 
-export function tileAt(place: LatLon, z: number): TileAddress {
-  const { x, y } = project(place, z);
-  return { z, x: Math.floor(x / TILE_POINTS), y: Math.floor(y / TILE_POINTS) };
-}
-
 function tilesOverServiceArea(zoom: number): TileAddress[] {
   const { south, west, north, east } = SERVICE_AREA;
   const margin = TILE_POINTS * (zoom <= WIDE_MARGIN_MAX_ZOOM ? 2 : 0.5);

@@ -4,10 +4,9 @@ import path from "node:path";
 import sharp, { type Sharp } from "sharp";
 import type { MapStyle } from "@/domain/map/mapStyle";
 import { memoiseAsync } from "@/domain/map/memoise";
-import { coveringTiles, type TileAddress, tilePath } from "@/domain/map/tile";
+import { coveringTiles, type TileAddress, tileAt, tilePath } from "@/domain/map/tile";
 import type { SourceFolder } from "../source/sourceFolder";
 import { colourAt } from "./colourAt";
-import { tileAt } from "./coverage";
 import { PALETTES } from "./draw/palettes";
 import { PALETTE_PNG, type TileMaker } from "./tileMaker";
 

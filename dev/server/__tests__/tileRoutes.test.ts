@@ -1,8 +1,8 @@
 import { createServer } from "node:http";
 import express from "express";
 import { CITY_CENTRE } from "@/domain/geo";
+import { tileAt } from "@/domain/map/tile";
 import { tinyIsland } from "../../../test/support/tinyIsland";
-import { tileAt } from "../../../tools/tiles/coverage";
 import { createTileStore } from "../../map/tileStore";
 import { listen } from "../listen";
 import { MAP_PATH } from "../protocol";

@@ -1,3 +1,6 @@
+import type { LatLon } from "../geo";
+import { project, TILE_POINTS } from "./mercator";
+
 export interface TileAddress {
   z: number;
   x: number;
@@ -9,6 +12,11 @@ export const MAX_TILE_ZOOM = 16;
 
 /** The side of a drawn tile: twice its size on screen, so that it is sharp on a 2x display. */
 export const DRAWN_TILE_PIXELS = 512;
+
+export function tileAt(place: LatLon, z: number): TileAddress {
+  const { x, y } = project(place, z);
+  return { z, x: Math.floor(x / TILE_POINTS), y: Math.floor(y / TILE_POINTS) };
+}
 
 export function tilePath({ z, x, y }: TileAddress): string {
   return `${z}/${x}/${y}`;

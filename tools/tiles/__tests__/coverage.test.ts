@@ -1,8 +1,8 @@
 import * as fc from "fast-check";
 import { SERVICE_AREA } from "@/domain/geo";
 import { MAX_ZOOM, MIN_ZOOM, visibleBounds } from "@/domain/map/camera";
-import { tilePath } from "@/domain/map/tile";
-import { packCoverage, tileAt } from "../coverage";
+import { tileAt, tilePath } from "@/domain/map/tile";
+import { packCoverage } from "../coverage";
 
 const between = (min, max) => fc.double({ min, max, noNaN: true });
 const place = fc.record({

@@ -1,8 +1,8 @@
 import sharp from "sharp";
 import { MAP_STYLES } from "@/domain/map/mapStyle";
+import { tileAt } from "@/domain/map/tile";
 import { TINY_ISLAND_SPOTS as SPOTS, tinyIsland } from "../../../test/support/tinyIsland";
 import { colourAt } from "../colourAt";
-import { tileAt } from "../coverage";
 import { drawnTiles } from "../draw/drawnTiles";
 import { PALETTES } from "../draw/palettes";
 

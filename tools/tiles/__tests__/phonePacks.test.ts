@@ -3,11 +3,11 @@ import path from "node:path";
 import sharp from "sharp";
 import { CITY_CENTRE } from "@/domain/geo";
 import { MAP_STYLES } from "@/domain/map/mapStyle";
-import { tilePath } from "@/domain/map/tile";
+import { tileAt, tilePath } from "@/domain/map/tile";
 import { EMPTY_PACK_ID, packInMemory, readTilePack } from "@/domain/map/tilePack";
 import { scratchFolder } from "../../../test/support/tinyIsland";
 import { colourAt } from "../colourAt";
-import { packCoverage, tileAt } from "../coverage";
+import { packCoverage } from "../coverage";
 import { writePhonePacks } from "../phonePacks";
 
 const SEA = "#6699CC";

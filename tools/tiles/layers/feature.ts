@@ -11,7 +11,6 @@ const text = z
 /** All that the map reads from any layer. Missing text is empty. */
 export const propertiesSchema = z.object({
   class: text,
-  subclass: text,
   name: text,
   ref: text,
   brunnel: text,
