@@ -5,10 +5,13 @@ import { SearchOutcome } from "@/components/search/SearchOutcome";
 import { Screen } from "@/components/ui/Screen";
 import { SearchField } from "@/components/ui/SearchField";
 import { TitleBar } from "@/components/ui/TitleBar";
+import { useLocationRequest } from "@/hooks/useLocation";
 import { MARGIN } from "@/theme/metrics";
 import type { TabProps } from "../routes";
 
 export function SearchScreen({ navigation, route }: TabProps<"Search">): ReactElement {
+  // A link can make this the first screen, and its nearby stops are the map's.
+  useLocationRequest();
   const [typed, setTyped] = useState("");
 
   const field = useRef<TextInput>(null);

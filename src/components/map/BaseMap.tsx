@@ -46,7 +46,7 @@ export function BaseMap(scene: BaseMapProps): ReactElement {
       {credit && credit.text !== "" && (
         <View style={[styles.credit, { bottom: scene.padding.bottom }]}>
           {credit.logoUri !== null && <Image source={{ uri: credit.logoUri }} aria-hidden style={styles.logo} />}
-          <Text variant="caption" colour="muted" style={styles.creditText}>
+          <Text variant="caption" colour="muted" allowFontScaling={false} style={styles.creditText}>
             {credit.text}
           </Text>
         </View>

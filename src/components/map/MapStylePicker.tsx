@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { Image, View } from "react-native";
+import { Image, useWindowDimensions, View } from "react-native";
 import { MAP_STYLE_NAMES, MAP_STYLES, type MapStyle } from "@/domain/map/mapStyle";
 import { useMapThumbnail } from "@/hooks/useMapArt";
 import { useMapStyle, useSetting } from "@/hooks/useSettings";
@@ -9,12 +9,17 @@ import { Icon } from "../ui/Icon";
 import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
 
+/** In points, at the usual text size: the least screen on which four names fit side by side. */
+const WIDTH_FOR_FOUR = 300;
+
 export function MapStylePicker({ columns }: { columns: 2 | 4 }): ReactElement {
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const share = 100 / (width / fontScale < WIDTH_FOR_FOUR ? 2 : columns);
   return (
     <View role="radiogroup" aria-label="Map style" style={styles.grid}>
       {MAP_STYLES.map((style) => (
-        <View key={style} style={[styles.cell, { minWidth: `${100 / columns}%` }]}>
+        <View key={style} style={[styles.cell, { minWidth: `${share}%` }]}>
           <StyleOption style={style} />
         </View>
       ))}
@@ -54,7 +59,7 @@ function StyleOption({ style }: { style: MapStyle }): ReactElement {
 
 const useStyles = themedStyles(({ colours }) => ({
   grid: { flexDirection: "row", flexWrap: "wrap", rowGap: 12, marginHorizontal: -4 },
-  cell: { flexGrow: 1, paddingHorizontal: 2 },
+  cell: { flexGrow: 1, maxWidth: "50%", paddingHorizontal: 2 },
   option: { gap: 4 },
   frame: { padding: 2, borderWidth: 2, borderColor: "transparent", borderRadius: RADIUS.card + 4 },
   shown: { borderColor: colours.accent },

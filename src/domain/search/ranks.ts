@@ -1,5 +1,5 @@
 import type { StopEntry } from "./searchIndex";
-import { holdsAny, type Term } from "./terms";
+import { beginsEvery, holdsAny, type Term } from "./terms";
 
 /** How a stop holds the query just as it was typed, best first. */
 export const LITERAL_RANKS = [
@@ -30,11 +30,11 @@ export function literalRank(entry: StopEntry, query: string, code: string | unde
   const { name, road, stop } = entry;
   if (stop.code === code) return "code";
   if (name === query) return "wholeName";
+  if (name.startsWith(query)) return isInWord(name.charAt(query.length)) ? "nameStart" : "nameOpeningWords";
 
-  const inName = bestOccurrence(name, query);
-  const nameFit = fitAt(name, query, inName);
-  if (nameFit === WHOLE_WORDS) return inName === 0 ? "nameOpeningWords" : "nameWords";
-  if (nameFit === WORD_START) return inName === 0 ? "nameStart" : "nameWordStart";
+  const nameFit = fitAt(name, query, bestOccurrence(name, query));
+  if (nameFit === WHOLE_WORDS) return "nameWords";
+  if (nameFit === WORD_START) return "nameWordStart";
 
   const roadFit = fitAt(road, query, bestOccurrence(road, query));
   if (roadFit === WHOLE_WORDS) return "roadWords";
@@ -45,13 +45,16 @@ export function literalRank(entry: StopEntry, query: string, code: string | unde
 }
 
 /** For an entry that holds the beginning of every term. */
-export function wordRank({ nameWords, words }: StopEntry, terms: readonly Term[]): (typeof WORD_RANKS)[number] {
-  if (terms.every(({ whole }) => holdsAny(nameWords, whole))) {
-    if (!terms.some(({ whole }) => whole.some((piece) => nameWords.startsWith(piece)))) return "nameWords";
-    return nameWords.trim().split(" ").length <= terms.length ? "wholeName" : "nameOpeningWords";
+export function wordRank(entry: StopEntry, terms: readonly Term[]): (typeof WORD_RANKS)[number] {
+  const { nameWords, nameWordCount, words } = entry;
+  if (!terms.every(({ whole }) => holdsAny(words, whole))) {
+    return beginsEvery(nameWords, terms) ? "begunInName" : "begun";
   }
-  if (terms.every(({ whole }) => holdsAny(words, whole))) return "words";
-  return terms.every(({ begun }) => holdsAny(nameWords, begun)) ? "begunInName" : "begun";
+  if (!terms.every(({ whole }) => holdsAny(nameWords, whole))) return "words";
+  if (nameWordCount <= terms.length) return "wholeName";
+  return terms.some(({ whole }) => whole.some((piece) => nameWords.startsWith(piece)))
+    ? "nameOpeningWords"
+    : "nameWords";
 }
 
 /** Where the query best fits the text's words, or -1 if it is not there. */

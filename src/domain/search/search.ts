@@ -36,7 +36,7 @@ export function search(index: SearchIndex, query: string, origin: LatLon): Searc
 
 /** Each group is sure of half the list, and takes whatever the other leaves. */
 function matchesFor(index: SearchIndex, query: string, origin: LatLon): Omit<SearchResults, "kind"> {
-  const stops = findStops(index.stops, query, origin, MAX_RESULTS);
+  const stops = findStops(index, query, origin, MAX_RESULTS);
   const services = findServices(index.services, query, Math.max(MAX_RESULTS / 2, MAX_RESULTS - stops.length));
   return { query, services, stops: stops.slice(0, MAX_RESULTS - services.length) };
 }

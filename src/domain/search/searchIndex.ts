@@ -3,6 +3,7 @@ import { memoise } from "../map/memoise";
 import type { Catalogue, CatalogueService, CatalogueStop } from "../network";
 import { foldText } from "../text";
 import { EQUIVALENTS } from "./abbreviations";
+import { holdsAny, type Term } from "./terms";
 import { wordLine, wordsOf } from "./words";
 
 /** A stop with its text folded, so that a keystroke only has to compare. */
@@ -13,6 +14,7 @@ export interface StopEntry extends LatLon {
   /** Name, road and code, a line each. */
   text: string;
   nameWords: string;
+  nameWordCount: number;
   /** The word lines of name and road. */
   words: string;
 }
@@ -20,36 +22,55 @@ export interface StopEntry extends LatLon {
 export interface SearchIndex {
   stops: StopEntry[];
   services: { service: CatalogueService; number: string }[];
-  /** Every word that a typo may be put right to, and how many names and roads use it. */
-  vocabulary: ReadonlyMap<string, number>;
+  /** Every word of a name, a road or an abbreviation's spellings, and the stops that hold it. */
+  vocabulary: ReadonlyMap<string, StopEntry[]>;
 }
 
 export function buildSearchIndex({ stops, services }: Pick<Catalogue, "stops" | "services">): SearchIndex {
-  const vocabulary = new Map<string, number>();
+  const vocabulary = new Map<string, StopEntry[]>();
+  const holdersOf = (word: string): StopEntry[] => {
+    const holders = vocabulary.get(word) ?? [];
+    vocabulary.set(word, holders);
+    return holders;
+  };
   const read = memoise((text: string) => {
     const folded = foldText(text);
     const words = wordsOf(folded);
-    for (const word of words) vocabulary.set(word, (vocabulary.get(word) ?? 0) + 1);
-    return { folded, line: wordLine(words) };
+    return { folded, line: wordLine(words), holdersOfWords: words.map(holdersOf) };
   });
   read(EQUIVALENTS.flat().join(" "));
 
+  const entries = stops.map((stop) => {
+    const name = read(stop.name);
+    const road = read(stop.road);
+    const entry: StopEntry = {
+      stop,
+      lat: stop.lat,
+      lon: stop.lon,
+      name: name.folded,
+      road: road.folded,
+      text: [name.folded, road.folded, stop.code].join("\n"),
+      nameWords: name.line,
+      nameWordCount: name.holdersOfWords.length,
+      words: [name.line, road.line].join("\n"),
+    };
+    name.holdersOfWords.concat(road.holdersOfWords).forEach((holders) => holders.push(entry));
+    return entry;
+  });
+
   return {
-    stops: stops.map((stop) => {
-      const name = read(stop.name);
-      const road = read(stop.road);
-      return {
-        stop,
-        lat: stop.lat,
-        lon: stop.lon,
-        name: name.folded,
-        road: road.folded,
-        text: [name.folded, road.folded, stop.code].join("\n"),
-        nameWords: name.line,
-        words: [name.line, road.line].join("\n"),
-      };
-    }),
+    stops: entries,
     services: services.map((service) => ({ service, number: foldText(service.serviceNo) })),
     vocabulary,
   };
+}
+
+/** The stops that hold at least the beginning of every term. */
+export function entriesHolding({ stops, vocabulary }: SearchIndex, terms: readonly Term[]): StopEntry[] {
+  const firstWords = terms[0]?.begun.flatMap((piece) => {
+    const [, word = "", next] = piece.split(" ");
+    return next === undefined ? [...vocabulary.keys()].filter((known) => known.startsWith(word)) : word;
+  });
+  const candidates = firstWords ? [...new Set(firstWords.flatMap((word) => vocabulary.get(word) ?? []))] : stops;
+  return terms.reduceRight((pool, { begun }) => pool.filter(({ words }) => holdsAny(words, begun)), candidates);
 }

@@ -1,5 +1,4 @@
 import { EQUIVALENTS } from "./abbreviations";
-import type { StopEntry } from "./searchIndex";
 
 /** One thing that a rider asked for, as pieces of a word line. Any one piece will do. */
 export interface Term {
@@ -21,13 +20,14 @@ export function termsFor(words: readonly string[]): Term[] {
   return [];
 }
 
-/** The entries that hold at least the beginning of every term. */
-export function entriesHolding(entries: readonly StopEntry[], terms: readonly Term[]): readonly StopEntry[] {
-  return terms.reduce((pool, { begun }) => pool.filter(({ words }) => holdsAny(words, begun)), entries);
+export function beginsEvery(line: string, terms: readonly Term[]): boolean {
+  return terms.every(({ begun }) => holdsAny(line, begun));
 }
 
 export function holdsAny(line: string, pieces: readonly string[]): boolean {
-  return pieces.some((piece) => line.includes(piece));
+  // An indexed loop, as this runs for every stop on every key and an interpreter pays dearly for callbacks.
+  for (let index = 0; index < pieces.length; index++) if (line.includes(pieces[index] ?? "")) return true;
+  return false;
 }
 
 function termFor(phrase: string, spellings: readonly string[]): Term {

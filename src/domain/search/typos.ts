@@ -1,41 +1,56 @@
-import type { SearchIndex, StopEntry } from "./searchIndex";
-import { entriesHolding, termsFor } from "./terms";
+import { entriesHolding, type SearchIndex } from "./searchIndex";
+import { beginsEvery, termsFor } from "./terms";
 
 /** A shorter word is one slip from too many others, and a number that is one off is another number. */
 const CORRECTABLE = /^[a-z]{4,}$/;
 const MOST_WORDS_RUN_TOGETHER = 3;
+const MOST_SUSPECTS = 3;
 const MOST_RESPELLINGS_TRIED = 8;
 
 /** The words with one slip put right so that some stop holds them all, if there is such a slip. */
-export function correctTypo({ stops, vocabulary }: SearchIndex, words: readonly string[]): string[] | null {
-  const findsAny = (entries: readonly StopEntry[], tried: readonly string[]): boolean =>
-    entriesHolding(entries, termsFor(tried)).length > 0;
+export function correctTypo(index: SearchIndex, words: readonly string[]): string[] | undefined {
+  return withoutStraySpace(index, words) ?? withWordRespelt(index, words);
+}
 
+/** "vivo city". */
+function withoutStraySpace(index: SearchIndex, words: readonly string[]): string[] | undefined {
+  return words
+    .flatMap((word, at) => {
+      const joined = word + (words[at + 1] ?? "");
+      return joined !== word && index.vocabulary.has(joined) && CORRECTABLE.test(joined)
+        ? [[...words.slice(0, at), joined, ...words.slice(at + 2)]]
+        : [];
+    })
+    .find((tried) => entriesHolding(index, termsFor(tried)).length > 0);
+}
+
+function withWordRespelt(index: SearchIndex, words: readonly string[]): string[] | undefined {
+  const { vocabulary } = index;
   const suspects = words.map((word, at) => ({ word, at, isKnown: vocabulary.has(word) }));
   suspects.sort((left, right) => Number(left.isKnown) - Number(right.isKnown));
-  for (const { word, at } of suspects) {
+
+  for (const { word, at } of suspects.slice(0, MOST_SUSPECTS)) {
     const before = words.slice(0, at);
     const after = words.slice(at + 1);
-
-    const joined = word + (after[0] ?? "");
-    const withoutSpace = [...before, joined, ...after.slice(1)];
-    if (joined !== word && vocabulary.has(joined) && findsAny(stops, withoutSpace)) return withoutSpace;
-
-    const pool = CORRECTABLE.test(word) ? entriesHolding(stops, termsFor([...before, ...after])) : [];
-    const meant = pool.length > 0 && respellings(word, vocabulary).find((tried) => findsAny(pool, tried));
+    const pool = CORRECTABLE.test(word) ? entriesHolding(index, termsFor([...before, ...after])) : [];
+    const isInPool = (respelling: string[]): boolean => {
+      const terms = termsFor(respelling);
+      return pool.some((entry) => beginsEvery(entry.words, terms));
+    };
+    const meant = pool.length > 0 && respellings(word, vocabulary).find(isInPool);
     if (meant) return [...before, ...meant, ...after];
   }
-  return null;
+  return undefined;
 }
 
 /** Likeliest first: a whole word, words that have lost their spaces, then a word still being typed. */
 function respellings(typed: string, vocabulary: SearchIndex["vocabulary"]): string[][] {
-  const opening = typed.slice(0, 2);
+  // A slip spares either the opening or the ending, which is far quicker to see than the slip is.
+  const [opening, ending] = [typed.slice(0, 2), typed.slice(3)];
   const near = [...vocabulary.keys()]
-    // No slip changes both opening letters, and this is far quicker to see than a slip is.
-    .filter((word) => opening.includes(word.charAt(0)) || opening.includes(word.charAt(1)))
+    .filter((word) => word.startsWith(opening) || word.includes(ending, 2))
     .filter((word) => isOneSlipFrom(typed, word, beginsWith))
-    .sort((left, right) => (vocabulary.get(right) ?? 0) - (vocabulary.get(left) ?? 0));
+    .sort((left, right) => (vocabulary.get(right)?.length ?? 0) - (vocabulary.get(left)?.length ?? 0));
   const whole = near.filter((word) => isOneSlipFrom(typed, word, Object.is));
   return [
     ...whole.map((word) => [word]),
