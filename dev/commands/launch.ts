@@ -1,10 +1,10 @@
 import getPort from "get-port";
 import { runCommand } from "../../tools/commands/runCommand";
+import { oldestAndNewest } from "../../tools/dataset/builtDataset";
 import { describeSource, type SourceFolder } from "../../tools/source/sourceFolder";
 import { resolveSource } from "../sample/sampleSource";
 import { LOOPBACK } from "../server/listen";
 import type { PreviewConfig } from "../server/protocol";
-import { servedDatasets } from "../server/servedDatasets";
 import type { StandInServer } from "../server/startStandInServer";
 import { readSettings, type Settings } from "./settings";
 
@@ -35,7 +35,7 @@ async function requireFreePort(port: number): Promise<void> {
 export async function prepareSource(): Promise<SourceFolder> {
   const source = await resolveSource();
   console.log(`Stops, routes and map: ${describeSource(source)}`);
-  await servedDatasets(source);
+  await oldestAndNewest(source);
   return source;
 }
 

@@ -3,6 +3,7 @@ import { createServer } from "node:http";
 import cors from "cors";
 import express from "express";
 import type { BuiltDataset } from "../../tools/dataset/builtDataset";
+import { oldestAndNewest } from "../../tools/dataset/builtDataset";
 import type { SourceFolder } from "../../tools/source/sourceFolder";
 import { createMemoryBusData } from "../database/memoryBusData";
 import { apiRoutes } from "./apiRoutes";
@@ -12,7 +13,6 @@ import type { FrontEnd } from "./frontEnds";
 import { listen, type Listening } from "./listen";
 import { API_PATH, BUNDLED_DATABASE_PATH, DATASET_PATH, MAP_PATH, type PreviewConfig } from "./protocol";
 import { relayRoutes, type Upstream } from "./relayRoutes";
-import { servedDatasets } from "./servedDatasets";
 import { createSimulator } from "./simulator/createSimulator";
 import { tileRoutes } from "./tileRoutes";
 
@@ -37,7 +37,8 @@ const STAND_IN_PATHS = [`{/:scenario}${API_PATH}`, `{/:scenario}${DATASET_PATH}`
 export async function startStandInServer(options: StandInOptions): Promise<StandInServer> {
   const { source, port, host, frontEnd } = options;
   const upstream = liveUpstream(source, options.upstream);
-  const { bundled, update } = await servedDatasets(source);
+  // The preview starts on the oldest date, so that an update has something to do.
+  const [bundled, update] = await oldestAndNewest(source);
   const config = { isSample: source.isSample, isLive: upstream !== undefined, bundled: bundled.version };
 
   const feed = feedForBothDates(await simulate(bundled), await simulate(update));

@@ -2,10 +2,10 @@ import { readFileSync } from "node:fs";
 import JSZip from "jszip";
 import { createArrivalSource } from "@/services/arrivals/dataMallArrivals";
 import { createDataMall } from "@/services/datamall/dataMall";
+import { oldestAndNewest } from "../../../tools/dataset/builtDataset";
 import { SAMPLE_DATES, SAMPLE_SERVICES, SAMPLE_STOPS, THREE_SERVICES } from "../../sample/landmarks";
 import { sampleSource } from "../../sample/sampleSource";
 import { API_PATH, apiPath, BUNDLED_DATABASE_PATH, DATASET_PATH, datasetPath } from "../protocol";
-import { servedDatasets } from "../servedDatasets";
 import { startStandInServer, type StandInServer } from "../startStandInServer";
 
 let server: StandInServer;
@@ -78,7 +78,7 @@ it("lets a page on any origin call it with a key", async () => {
 });
 
 it("bundles the oldest date and offers the newest", async () => {
-  const { bundled, update } = await servedDatasets(await sampleSource());
+  const [bundled, update] = await oldestAndNewest(await sampleSource());
   expect(server.config).toMatchObject({ isSample: true, isLive: false, bundled: { datasetDate: SAMPLE_DATES.older } });
   expect((await bytesOf(BUNDLED_DATABASE_PATH)).equals(readFileSync(bundled.databaseFile))).toBe(true);
 
