@@ -2,13 +2,14 @@ import { screen } from "@testing-library/react-native";
 import { createMemoryBusData } from "../../../dev/database/memoryBusData";
 import { SAMPLE_SERVICES, SAMPLE_STOPS } from "../../../dev/sample/landmarks";
 import { openBusData, sampleStop } from "../../../test/support/busData";
-import { launchApp, tap, wait } from "../../../test/support/launchApp";
+import { launchApp, settle, tap, wait } from "../../../test/support/launchApp";
 import { aFavourite } from "../../../test/support/records";
 import { packDatabase } from "../../../tools/dataset/packDataset";
 
 async function update() {
   await tap("Update bus data");
   while (screen.queryByRole("progressbar", { name: "Updating bus data" })) await wait(10);
+  await settle();
 }
 
 test("an update says what changed, flags what favourites lost, and is not repeated", async () => {

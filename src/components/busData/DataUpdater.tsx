@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { describeChanges } from "@/domain/dataset/changes";
 import type { UpdateStage } from "@/domain/dataset/update";
 import { useDataUpdate } from "@/hooks/useDataUpdate";
 import { Button } from "../ui/Button";
@@ -8,6 +7,7 @@ import { layout } from "../ui/layout";
 import { Notice } from "../ui/Notice";
 import { ProgressBar } from "../ui/ProgressBar";
 import { Text } from "../ui/Text";
+import { ChangeList } from "./ChangeList";
 
 const STAGE_NAMES: Record<UpdateStage, string> = {
   downloading: "Downloading…",
@@ -37,14 +37,7 @@ export function DataUpdater(): ReactElement {
       {result?.kind === "upToDate" && (
         <Notice tone="accent" icon="checkmark-circle-outline" title="Bus data is already up to date" />
       )}
-      {result?.kind === "updated" && (
-        <Notice
-          tone="accent"
-          icon="checkmark-circle-outline"
-          title="What changed"
-          details={[describeChanges(result.changes).join("\n")]}
-        />
-      )}
+      {result?.kind === "updated" && <ChangeList changes={result.changes} />}
       <Button icon="cloud-download-outline" label="Update bus data" onPress={start} />
     </View>
   );

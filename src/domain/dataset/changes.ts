@@ -40,11 +40,16 @@ export function findChanges(before: Catalogue, after: DatasetTables): DatasetCha
   };
 }
 
+export interface ChangeLine {
+  title: string;
+  detail: string;
+}
+
 /** A line for each kind of change, and always at least one. */
-export function describeChanges(changes: DatasetChanges): string[] {
-  const services = (verb: string, serviceNos: string[]): string[] =>
+export function describeChanges(changes: DatasetChanges): ChangeLine[] {
+  const services = (verb: string, serviceNos: string[]): ChangeLine[] =>
     describe("service", verb, serviceNos, MOST_SERVICES_NAMED);
-  const stops = (verb: string, named: NamedStop[]): string[] => {
+  const stops = (verb: string, named: NamedStop[]): ChangeLine[] => {
     const names = named.map(({ name }) => name);
     return describe("stop", verb, names, MOST_STOPS_NAMED);
   };
@@ -56,13 +61,15 @@ export function describeChanges(changes: DatasetChanges): string[] {
     ...stops("removed", changes.stopsRemoved),
     ...stops("renamed", changes.stopsRenamed),
   ];
-  return lines.length > 0 ? lines : ["No stops or services were added or removed"];
+  return lines.length > 0
+    ? lines
+    : [{ title: "Timetables refreshed", detail: "No stops or services were added or removed" }];
 }
 
-function describe(noun: string, verb: string, names: string[], mostNamed: number): string[] {
+function describe(noun: string, verb: string, names: string[], mostNamed: number): ChangeLine[] {
   if (names.length === 0) return [];
   const others = names.length > mostNamed ? ` and ${names.length - mostNamed} more` : "";
-  return [`${countOf(names.length, noun)} ${verb}: ${names.slice(0, mostNamed).join(", ")}${others}`];
+  return [{ title: `${countOf(names.length, noun)} ${verb}`, detail: names.slice(0, mostNamed).join(", ") + others }];
 }
 
 function servicesWithOtherStops(before: Catalogue, after: DatasetTables): Set<string> {
