@@ -51,7 +51,8 @@ const config: ExpoConfig = {
         motionUsagePermission: false,
       },
     ],
-    ["expo-secure-store", { faceIDPermission: false }],
+    // Its own backup rules would leave favourites behind when a rider changes phone.
+    ["expo-secure-store", { faceIDPermission: false, configureAndroidBackup: false }],
     ["react-native-maps", { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_KEY }],
     ["./plugins/withAndroidWidgets", { fonts: WIDGET_FONTS }],
     ["./plugins/withIosWidgets", { fonts: WIDGET_FONTS }],
