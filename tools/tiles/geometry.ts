@@ -1,4 +1,5 @@
-import { type Point, TILE_POINTS } from "@/domain/map/mercator";
+import type { Bounds } from "@/domain/geo";
+import { type Point, project, TILE_POINTS } from "@/domain/map/mercator";
 
 export type Path = readonly Point[];
 
@@ -35,6 +36,10 @@ export function boxAround(paths: readonly Path[]): Box {
     }
   }
   return box;
+}
+
+export function boxOfBounds({ south, west, north, east }: Bounds, zoom: number): Box {
+  return boxAround([[project({ lat: north, lon: west }, zoom), project({ lat: south, lon: east }, zoom)]]);
 }
 
 export function boxCentredOn({ x, y }: Point, width: number, height: number): Box {

@@ -23,7 +23,7 @@ describe.each(["default", "night", "grey"])("the %s style", (style) => {
     ["lake", ground.water],
     ["woodDrawnOverSea", ground.water],
     ["road", paving.main],
-    ["unmappedRoad", paving.street],
+    ["unmappedRoad", paving.main],
   ])("gives %s its exact colour", async (spot, colour) => {
     expect(await drawnColour(style, SPOTS[spot], 16)).toBe(colour);
   });

@@ -24,7 +24,7 @@ import { drawRail, drawRoads } from "./transport";
 
 /** The imagery is coarse, so a wash of mapped woods and buildings gives it back their outlines. */
 const OPACITY_OVER_IMAGERY = 0.35;
-/** Enough to give the water depth, and too little to show where the picture ends. */
+/** Enough to give the water depth, without its blotches. */
 const IMAGERY_OPACITY_AT_SEA = 0.3;
 
 /** Draws the four styles from a source folder's vector layers. */
@@ -40,7 +40,7 @@ export function drawnTiles(source: SourceFolder): TileMaker {
     const sheet = createSheet(address, PALETTES[style], layers);
 
     drawLand(sheet, extent);
-    if (imagery) onLand(sheet, 1, () => drawImagery(sheet, imagery));
+    if (imagery) onLand(sheet, 1, () => drawImagery(sheet, imagery, "land"));
     onLand(sheet, opacity, () => drawCover(sheet));
     onLand(sheet, 1, () => drawInlandWater(sheet));
     drawRunways(sheet);
@@ -48,7 +48,7 @@ export function drawnTiles(source: SourceFolder): TileMaker {
     drawRoads(sheet);
     drawRail(sheet);
     fadeDetail(sheet, extent);
-    if (imagery) onSea(sheet, IMAGERY_OPACITY_AT_SEA, () => drawImagery(sheet, imagery));
+    if (imagery) onSea(sheet, IMAGERY_OPACITY_AT_SEA, () => drawImagery(sheet, imagery, "sea"));
     onSea(sheet, 1, () => drawSea(sheet));
     drawLabels(sheet, labelsAt(address.z));
 

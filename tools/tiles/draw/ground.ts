@@ -1,5 +1,6 @@
+import { SERVICE_AREA } from "@/domain/geo";
 import { TILE_POINTS } from "@/domain/map/mercator";
-import { type Box, pointsPerMetre } from "../geometry";
+import { type Box, boxOfBounds, pointsPerMetre } from "../geometry";
 import { ofClass } from "../layers/feature";
 import type { LayerName } from "../layers/layers";
 import { surroundingLand } from "../layers/surroundings";
@@ -37,7 +38,7 @@ const STREAM_WIDTHS: ByZoom = [0, 0, 0, 0, 0, 0, 0.8, 1.2];
 const RUNWAY_WIDTHS: ByZoom = [0, 0.8, 1.2, 2, 3.4, 6.5, 13, 25];
 const TAXIWAY_WIDTHS: ByZoom = [0, 0, 0, 0.5, 1, 2, 4, 8];
 const BUILDINGS_FROM_ZOOM = 15;
-const EDGE_FADE_METRES = 7000;
+const EDGE_FADE = 7000 * pointsPerMetre(0);
 
 /** The source's land inside `extent`, and the coarse land around it. The sea is left clear. */
 export function drawLand(sheet: Sheet, extent: Box): void {
@@ -95,10 +96,16 @@ export function drawBuildings(sheet: Sheet): void {
   fillAreas(sheet, sheet.features("buildings"), sheet.palette.ground.building, SMALLEST.building);
 }
 
-/** Lets roads and woods die away into plain land, rather than stop dead where the source does. */
+/** Lets roads and woods die away rather than stop dead where the source does, but never inside Singapore. */
 export function fadeDetail(sheet: Sheet, extent: Box): void {
-  const width = EDGE_FADE_METRES * pointsPerMetre(sheet.zoom);
-  onLand(sheet, 1, () => fadeEdges(sheet.context, boxOnSheet(sheet, extent), width, sheet.palette.ground.land));
+  const kept = boxOfBounds(SERVICE_AREA, 0);
+  const edges = boxOnSheet(sheet, {
+    left: Math.min(extent.left, kept.left - EDGE_FADE),
+    top: Math.min(extent.top, kept.top - EDGE_FADE),
+    right: Math.max(extent.right, kept.right + EDGE_FADE),
+    bottom: Math.max(extent.bottom, kept.bottom + EDGE_FADE),
+  });
+  onLand(sheet, 1, () => fadeEdges(sheet.context, edges, EDGE_FADE * 2 ** sheet.zoom, sheet.palette.ground.land));
 }
 
 export function drawSea({ context, palette }: Sheet): void {

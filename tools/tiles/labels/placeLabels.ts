@@ -29,7 +29,7 @@ const DISTRICT_ZOOMS: Record<string, number> = { suburb: 13, village: 13, island
 
 /** Prominence counts the stretches of road named after a place. Numbered ones mark a housing town, and count extra. */
 const NUMBERED_ROAD_WEIGHT = 4;
-const CLASS_PROMINENCE: Record<string, number> = { city: 300, town: 50 };
+const CLASS_PROMINENCE: Record<string, number> = { city: 600, town: 50 };
 const LEAST_PROMINENCE: ByZoom = [200, 120, 60, 40, 40, 40, 0, 0];
 
 export function regionLabels(zoom: number): Label[] {
