@@ -1,15 +1,15 @@
 import { useEffect, useMemo } from "react";
-import type { Catalogue } from "@/domain/network";
+import { memoiseWeakly } from "@/domain/map/memoiseWeakly";
 import { cleanQuery } from "@/domain/search/query";
 import { nearbyResults, search, type SearchResults } from "@/domain/search/search";
-import { buildSearchIndex, type SearchIndex } from "@/domain/search/searchIndex";
+import { buildSearchIndex } from "@/domain/search/searchIndex";
 import { useRequiredCatalogue } from "./useBusData";
 import { useAppSelector } from "./useStore";
 
 /** In milliseconds: after the screen has been painted, and before a finger has found the first key. */
 const INDEXING_DELAY = 50;
 
-const indexes = new WeakMap<Catalogue, SearchIndex>();
+const indexOf = memoiseWeakly(buildSearchIndex);
 
 /** What matches the typed text or, with none, what is nearest the map's centre. Undefined until the database opens. */
 export function useSearch(typed: string, scope: "everything" | "stops"): SearchResults | undefined {
@@ -28,10 +28,4 @@ export function useSearch(typed: string, scope: "everything" | "stops"): SearchR
     const index = indexOf(catalogue);
     return search(scope === "stops" ? { ...index, services: [] } : index, query, origin);
   }, [catalogue, origin, query, scope]);
-}
-
-function indexOf(catalogue: Catalogue): SearchIndex {
-  const index = indexes.get(catalogue) ?? buildSearchIndex(catalogue);
-  indexes.set(catalogue, index);
-  return index;
 }

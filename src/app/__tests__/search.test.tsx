@@ -11,6 +11,10 @@ const FIELD = "Search stops, roads or buses";
 const rows = (name: RegExp) => screen.queryAllByRole("button", { name }).map((row) => row.props.accessibilityLabel);
 const listedCodes = () => rows(/, stop \d+, /).map((label) => /stop (\d+)/.exec(label)[1]);
 
+async function pauseTyping() {
+  for (let step = 0; step < 12; step++) await wait(100);
+}
+
 async function nearestCodes({ busData }, point) {
   const stops = [...(await busData.getCatalogue()).stops];
   stops.sort((left, right) => metresBetween(point, left) - metresBetween(point, right));
@@ -62,14 +66,14 @@ test("draws the rest of the 50 once typing pauses", async () => {
   await launchApp({ link: "/search" });
   await type(FIELD, "blk");
   expect(listedCodes().length).toBeLessThan(25);
-  await wait(500);
+  await pauseTyping();
   expect(listedCodes()).toHaveLength(50);
 });
 
 test("a result opens its sheet over the map, and Back returns to the same list", async () => {
   const { map, moveMap } = await launchApp({ link: "/search" });
   await type(FIELD, "opp blk 1");
-  await wait(500);
+  await pauseTyping();
   const listed = listedCodes();
   const stop = await sampleStop(SAMPLE_STOPS.secondNamesake);
 
@@ -86,13 +90,14 @@ test("a result opens its sheet over the map, and Back returns to the same list",
 
 test("Android's Back goes from a result's sheet straight to Search", async () => {
   await launchApp({ link: "/search" });
-  const platform = jest.replaceProperty(Platform, "OS", "android");
-  const listen = jest.spyOn(BackHandler, "addEventListener");
   await type(FIELD, "orch");
+  const listen = jest.spyOn(BackHandler, "addEventListener");
+  const platform = jest.replaceProperty(Platform, "OS", "android");
   await tap(/^Orchard Stn,/);
+  platform.restore();
+
   await act(async () => listen.mock.lastCall[1]());
   await settle();
-  platform.restore();
   expect(screen.getByLabelText(FIELD)).toHaveDisplayValue("orch");
 });
 

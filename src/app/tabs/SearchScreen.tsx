@@ -17,9 +17,13 @@ export function SearchScreen({ navigation, route }: TabProps<"Search">): ReactEl
   const field = useRef<TextInput>(null);
   const shouldFocus = route.params?.shouldFocus;
   useEffect(() => {
-    if (!shouldFocus) return;
-    field.current?.focus();
-    navigation.setParams({ shouldFocus: undefined });
+    if (!shouldFocus) return undefined;
+    // A frame later, as a field cannot take focus until its tab is on screen.
+    const frame = requestAnimationFrame(() => {
+      field.current?.focus();
+      navigation.setParams({ shouldFocus: undefined });
+    });
+    return () => cancelAnimationFrame(frame);
   }, [navigation, shouldFocus]);
   useEffect(() => navigation.addListener("blur", () => Keyboard.dismiss()), [navigation]);
 

@@ -1,8 +1,9 @@
 import { StatusBar } from "expo-status-bar";
-import { type ReactElement, type ReactNode, type Ref, Suspense, useMemo, useState } from "react";
+import { type ReactElement, type ReactNode, type Ref, Suspense, useDeferredValue, useMemo, useState } from "react";
 import { Image, StyleSheet, View } from "react-native";
 import type { MapStyle } from "@/domain/map/mapStyle";
-import type { MapHandle, MapScene, MapStatus } from "@/domain/map/surface";
+import { memoiseWeakly } from "@/domain/map/memoiseWeakly";
+import type { MapHandle, MapMarker, MapScene, MapStatus } from "@/domain/map/surface";
 import { useIsScreenVisible } from "@/hooks/useDevice";
 import { useMapCredit } from "@/hooks/useMapArt";
 import { useServices } from "@/hooks/useServices";
@@ -29,16 +30,27 @@ export function BaseMap(scene: BaseMapProps): ReactElement {
 
   // A marker is drawn again only when its look changes, and a new theme changes them all.
   const { scheme, accent } = useTheme();
-  const markers = useMemo(
-    () => scene.markers.map((marker) => ({ ...marker, look: `${marker.look}/${scheme}/${accent}` })),
-    [accent, scene.markers, scheme],
+  const inTheme = useMemo(
+    () => memoiseWeakly((marker: MapMarker<ReactNode>) => ({ ...marker, look: `${marker.look}/${scheme}/${accent}` })),
+    [accent, scheme],
   );
+
+  // Deferred, the screen paints first, and the lazy surface shows no fallback, which React would hold for 300 ms.
+  const hasPainted = useDeferredValue(true, false);
 
   return (
     <View style={styles.map}>
       {isVisible && status.kind === "ready" && <StatusBar style={DARK_STYLES.includes(mapStyle) ? "light" : "dark"} />}
       <Suspense>
-        <Surface key={attempt} mapStyle={mapStyle} onStatusChange={setStatus} {...scene} markers={markers} />
+        {hasPainted && (
+          <Surface
+            key={attempt}
+            mapStyle={mapStyle}
+            onStatusChange={setStatus}
+            {...scene}
+            markers={scene.markers.map(inTheme)}
+          />
+        )}
       </Suspense>
       <View style={[styles.uncovered, scene.padding]}>
         {status.kind !== "ready" && <MapStatusCard status={status} onRetry={() => setAttempt(attempt + 1)} />}

@@ -1,5 +1,5 @@
-import { type ReactElement, type ReactNode, startTransition, useEffect, useRef, useState } from "react";
-import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { type ReactElement, type ReactNode, useEffect, useRef } from "react";
+import { Keyboard, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { type ResultRow, resultRows } from "@/domain/search/rows";
 import type { SearchResults } from "@/domain/search/search";
@@ -10,11 +10,7 @@ import { Notice } from "../ui/Notice";
 import { SectionTitle } from "../ui/Section";
 import { Text } from "../ui/Text";
 import { ServiceResult } from "./ServiceResult";
-
-/** In points. Rows are no lower than this on average, counting the bars above and below the list. */
-const ROW_HEIGHT = 72;
-/** In milliseconds: longer than the gap between a quick typist's keys. */
-const TYPING_PAUSE = 300;
+import { useRowsToDraw } from "./useRowsToDraw";
 
 export interface ResultLinks {
   onOpenStop: (stopCode: string) => void;
@@ -22,7 +18,6 @@ export interface ResultLinks {
   onOpenService?: (serviceNo: string) => void;
 }
 
-/** A keystroke draws one screenful. The rest follows when the typing pauses. */
 export function ResultList({
   results,
   onOpenStop,
@@ -31,13 +26,10 @@ export function ResultList({
   const { kind, query } = results;
   const list = useRef<ScrollView>(null);
   const { bottom } = useSafeAreaInsets();
-  const screenful = Math.ceil(useWindowDimensions().height / ROW_HEIGHT);
-  const [settledQuery, setSettledQuery] = useState("");
-  useEffect(() => {
-    list.current?.scrollTo({ y: 0, animated: false });
-    const timer = setTimeout(() => startTransition(() => setSettledQuery(query)), TYPING_PAUSE);
-    return () => clearTimeout(timer);
-  }, [query]);
+  useEffect(() => list.current?.scrollTo({ y: 0, animated: false }), [query]);
+
+  const rows = resultRows(results);
+  const count = useRowsToDraw(query, rows.length);
 
   // Keyed by place, so that a row is given new words and not built again.
   const draw = (row: ResultRow, place: number): ReactNode => {
@@ -66,9 +58,7 @@ export function ResultList({
       {kind === "corrected" && (
         <Notice tone="accent" icon="sparkles-outline" title={`Showing results for “${query}”`} />
       )}
-      {resultRows(results)
-        .slice(0, query === "" || query === settledQuery ? undefined : screenful)
-        .map(draw)}
+      {(kind === "nearby" ? rows : rows.slice(0, count)).map(draw)}
     </ScrollView>
   );
 }

@@ -20,7 +20,7 @@ const RESERVED_MARKERS = 2;
 
 /** In points: markers this far off screen are ready for a short pan. */
 const OVERDRAW = 60;
-const SMALLEST_CELL = 80;
+const SMALLEST_CELL = 88;
 const MOST_CELLS_IN_VIEW = 70;
 
 export interface StopPin {
@@ -61,7 +61,7 @@ export function arrangeMarkers(contents: MapContents, viewport: Viewport, size: 
     return { incidents, clusters: [], pins: pinStops(shown, obstacles, zoom) };
   }
   const cellPoints = Math.max(SMALLEST_CELL, Math.sqrt((size.width * size.height) / MOST_CELLS_IN_VIEW));
-  const cells = mostCentral(clusterPlaces(stops, bounds, zoom, cellPoints), viewport, room);
+  const cells = mostCentral(clusterPlaces(stops, viewport.bounds, zoom, cellPoints), viewport, room);
   return { incidents, ...pinCells(cells, obstacles, zoom) };
 }
 

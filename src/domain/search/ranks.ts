@@ -1,5 +1,5 @@
 import type { StopEntry } from "./searchIndex";
-import { beginsEvery, holdsAny, type Term } from "./terms";
+import { holdsEvery, type Term } from "./terms";
 
 /** How a stop holds the query just as it was typed, best first. */
 export const LITERAL_RANKS = [
@@ -47,10 +47,10 @@ export function literalRank(entry: StopEntry, query: string, code: string | unde
 /** For an entry that holds the beginning of every term. */
 export function wordRank(entry: StopEntry, terms: readonly Term[]): (typeof WORD_RANKS)[number] {
   const { nameWords, nameWordCount, words } = entry;
-  if (!terms.every(({ whole }) => holdsAny(words, whole))) {
-    return beginsEvery(nameWords, terms) ? "begunInName" : "begun";
+  if (!holdsEvery(nameWords, terms, "whole")) {
+    if (holdsEvery(words, terms, "whole")) return "words";
+    return holdsEvery(nameWords, terms, "begun") ? "begunInName" : "begun";
   }
-  if (!terms.every(({ whole }) => holdsAny(nameWords, whole))) return "words";
   if (nameWordCount <= terms.length) return "wholeName";
   return terms.some(({ whole }) => whole.some((piece) => nameWords.startsWith(piece)))
     ? "nameOpeningWords"

@@ -66,11 +66,16 @@ export function buildSearchIndex({ stops, services }: Pick<Catalogue, "stops" | 
 }
 
 /** The stops that hold at least the beginning of every term. */
-export function entriesHolding({ stops, vocabulary }: SearchIndex, terms: readonly Term[]): StopEntry[] {
-  const firstWords = terms[0]?.begun.flatMap((piece) => {
-    const [, word = "", next] = piece.split(" ");
-    return next === undefined ? [...vocabulary.keys()].filter((known) => known.startsWith(word)) : word;
-  });
-  const candidates = firstWords ? [...new Set(firstWords.flatMap((word) => vocabulary.get(word) ?? []))] : stops;
-  return terms.reduceRight((pool, { begun }) => pool.filter(({ words }) => holdsAny(words, begun)), candidates);
+export function entriesHolding(index: SearchIndex, [first, ...others]: readonly Term[]): StopEntry[] {
+  if (!first) return index.stops;
+  const holders = [...new Set(first.begun.flatMap((piece) => holdersOfPiece(index, piece)))];
+  return others.reduce((pool, { begun }) => pool.filter(({ words }) => holdsAny(words, begun)), holders);
+}
+
+function holdersOfPiece({ vocabulary }: SearchIndex, piece: string): StopEntry[] {
+  const [word = "", ...following] = piece.trim().split(" ");
+  const holdersOf = (known: string): StopEntry[] => vocabulary.get(known) ?? [];
+  if (following.length > 0) return holdersOf(word).filter(({ words }) => words.includes(piece));
+  if (piece.endsWith(" ")) return holdersOf(word);
+  return [...vocabulary.keys()].filter((known) => known.startsWith(word)).flatMap(holdersOf);
 }

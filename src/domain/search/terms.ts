@@ -20,12 +20,14 @@ export function termsFor(words: readonly string[]): Term[] {
   return [];
 }
 
-export function beginsEvery(line: string, terms: readonly Term[]): boolean {
-  return terms.every(({ begun }) => holdsAny(line, begun));
+// These two run for hundreds of stops on every key, and an interpreter pays dearly for callbacks.
+
+export function holdsEvery(line: string, terms: readonly Term[], how: keyof Term): boolean {
+  for (let index = 0; index < terms.length; index++) if (!holdsAny(line, terms[index]?.[how] ?? [])) return false;
+  return true;
 }
 
 export function holdsAny(line: string, pieces: readonly string[]): boolean {
-  // An indexed loop, as this runs for every stop on every key and an interpreter pays dearly for callbacks.
   for (let index = 0; index < pieces.length; index++) if (line.includes(pieces[index] ?? "")) return true;
   return false;
 }

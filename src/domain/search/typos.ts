@@ -1,5 +1,5 @@
 import { entriesHolding, type SearchIndex } from "./searchIndex";
-import { beginsEvery, termsFor } from "./terms";
+import { holdsEvery, termsFor } from "./terms";
 
 /** A shorter word is one slip from too many others, and a number that is one off is another number. */
 const CORRECTABLE = /^[a-z]{4,}$/;
@@ -35,7 +35,7 @@ function withWordRespelt(index: SearchIndex, words: readonly string[]): string[]
     const pool = CORRECTABLE.test(word) ? entriesHolding(index, termsFor([...before, ...after])) : [];
     const isInPool = (respelling: string[]): boolean => {
       const terms = termsFor(respelling);
-      return pool.some((entry) => beginsEvery(entry.words, terms));
+      return pool.some((entry) => holdsEvery(entry.words, terms, "begun"));
     };
     const meant = pool.length > 0 && respellings(word, vocabulary).find(isInPool);
     if (meant) return [...before, ...meant, ...after];
