@@ -16,6 +16,7 @@ interface Props extends MapSurfaceProps {
 
 export function LeafletSurface({ ref, ...props }: Props): ReactNode {
   const container = useRef<HTMLDivElement>(null);
+  const mounted = useRef<MountedLeaflet>(null);
   const latestProps = useRef(props);
   const [leaflet, setLeaflet] = useState<MountedLeaflet | null>(null);
 
@@ -27,20 +28,19 @@ export function LeafletSurface({ ref, ...props }: Props): ReactNode {
   useEffect(() => {
     const element = container.current;
     if (!element) return undefined;
-    let mounted: MountedLeaflet | null = null;
     const observer = new ResizeObserver(() => {
       // A hidden tab has no size, and the map keeps its last one.
       if (element.clientWidth === 0 || element.clientHeight === 0) return;
-      mounted ??= mountLeaflet(element, () => latestProps.current);
+      mounted.current ??= mountLeaflet(element, () => latestProps.current);
       // The handle must work by the time the first viewport is reported.
-      flushSync(() => setLeaflet(mounted));
-      mounted.resize();
+      flushSync(() => setLeaflet(mounted.current));
+      mounted.current.resize();
     });
     observer.observe(element);
     return () => {
       observer.disconnect();
-      mounted?.unmount();
-      setLeaflet(null);
+      // Fast Refresh runs effects again in place, and the layers still need their map then.
+      if (!element.isConnected) mounted.current?.unmount();
     };
   }, []);
 
