@@ -1,7 +1,8 @@
-import { lazy, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { CITY_CENTRE } from "@/domain/geo";
 import { MAP_STYLES } from "@/domain/map/mapStyle";
 import { type TileAddress, tileAt } from "@/domain/map/tile";
+import { lazySurface } from "@/services/map/lazySurface";
 import type { MapService, MapSurfaceProps } from "@/services/map/MapService";
 import { packDetails } from "@/services/map/packDetails";
 import { createTileStore } from "./tileStore";
@@ -25,7 +26,7 @@ export function createBrowserMap(serverUrl: string): BrowserMap {
   };
 
   return {
-    Surface: lazy(loadSurface),
+    Surface: lazySurface(loadSurface),
     ...packDetails(store.header),
     preload: async () => {
       await loadSurface();

@@ -8,7 +8,7 @@ export interface MapSurfaceProps extends MapScene<ReactNode> {
 }
 
 export interface MapService {
-  /** Fills its parent, and draws no text or theme of its own. It is lazy, so it needs a Suspense boundary. */
+  /** Fills its parent, and draws no text or theme of its own. Its library loads when it is first shown. */
   Surface: ComponentType<MapSurfaceProps>;
   getCredit: (style: MapStyle) => Promise<MapCredit>;
   /** A square piece of the map, or null where the app was built without tiles. */
