@@ -8,6 +8,7 @@ import { createBrowserMap } from "../map/browserMap";
 import { BUNDLED_DATABASE_PATH, PREVIEW_CONFIG_ID, type PreviewConfig } from "../server/protocol";
 import { createTestStore } from "../store/testStore";
 import { createBrowserConnectivity } from "./browserConnectivity";
+import { holdPageIcon } from "./holdPageIcon";
 import type { Preview } from "./PreviewShell";
 
 const FIRST_SCREEN_ALLOWANCE = 500;
@@ -24,7 +25,7 @@ export function createPreview(): Preview {
     onReset: () => void AsyncStorage.clear().then(() => window.location.assign("/")),
     loadTheRest: async () => {
       await new Promise((resolve) => setTimeout(resolve, FIRST_SCREEN_ALLOWANCE));
-      await Promise.all([busData.getVersions(), map.preload()]);
+      await Promise.all([busData.getVersions(), map.preload(), holdPageIcon()]);
     },
     services: {
       ...createControlledServices({
