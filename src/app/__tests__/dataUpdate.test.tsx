@@ -30,7 +30,7 @@ test("an update says what changed, flags what favourites lost, and is not repeat
   await update();
   expect(screen.getByText("7 Sep 2026")).toBeOnTheScreen();
   expect(screen.getByText("2 Mar 2026")).toBeOnTheScreen();
-  expect(screen.getByText(new RegExp(`added: .*${SAMPLE_SERVICES.introduced}`))).toBeOnTheScreen();
+  expect(screen.getByText(`${SAMPLE_SERVICES.introduced}, ${SAMPLE_SERVICES.alsoIntroduced}`)).toBeOnTheScreen();
   await update();
   expect(screen.getByText("Bus data is already up to date")).toBeOnTheScreen();
 
