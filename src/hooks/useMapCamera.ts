@@ -28,8 +28,8 @@ export function useMapCamera(padding: Padding): MapCamera {
   const { centre, keepsTo } = useAppSelector((state) => state.map);
   const ref = useRef<MapHandle>(null);
   const [viewport, setViewport] = useState<Viewport | null>(null);
-  const isStill = usePrefersReducedMotion();
-  const isAnimated = useIsScreenVisible() && !isStill;
+  const isAnimated = !usePrefersReducedMotion();
+  const isVisible = useIsScreenVisible();
 
   const show = useEffectEvent((target: LatLon) => {
     if (!viewport) return;
@@ -37,7 +37,7 @@ export function useMapCamera(padding: Padding): MapCamera {
     // A flight across the island would only load tiles that nobody sees.
     ref.current?.moveCamera({ centre: target, zoom, isAnimated: isAnimated && isWithin(target, viewport.bounds) });
   });
-  const target = viewport && keepsTo !== "nothing" ? centre : null;
+  const target = isVisible && viewport && keepsTo !== "nothing" ? centre : null;
   useEffect(() => {
     if (target) show(target);
   }, [target, padding]);

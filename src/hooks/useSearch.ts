@@ -4,6 +4,7 @@ import { cleanQuery } from "@/domain/search/query";
 import { nearbyResults, search, type SearchResults } from "@/domain/search/search";
 import { buildSearchIndex } from "@/domain/search/searchIndex";
 import { useRequiredCatalogue } from "./useBusData";
+import { useIsScreenVisible } from "./useDevice";
 import { useAppSelector } from "./useStore";
 
 /** In milliseconds: after the screen has been painted, and before a finger has found the first key. */
@@ -15,7 +16,12 @@ const indexOf = memoiseWeakly(buildSearchIndex);
 export function useSearch(typed: string, scope: "everything" | "stops"): SearchResults | undefined {
   const catalogue = useRequiredCatalogue();
   const query = cleanQuery(typed);
-  const origin = useAppSelector(({ map }) => (query === "" ? map.centre : map.searchOrigin));
+  const isVisible = useIsScreenVisible();
+  // A hidden list ignores the map, or it would be drawn again on every pan.
+  const origin = useAppSelector(
+    ({ map }) => (query === "" ? map.centre : map.searchOrigin),
+    (before, after) => !isVisible || before === after,
+  );
 
   useEffect(() => {
     const timer = setTimeout(() => catalogue && indexOf(catalogue), INDEXING_DELAY);

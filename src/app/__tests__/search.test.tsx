@@ -89,15 +89,15 @@ test("a result opens its sheet over the map, and Back returns to the same list",
 });
 
 test("Android's Back goes from a result's sheet straight to Search", async () => {
+  const platform = jest.replaceProperty(Platform, "OS", "android");
+  const listen = jest.spyOn(BackHandler, "addEventListener");
   await launchApp({ link: "/search" });
   await type(FIELD, "orch");
-  const listen = jest.spyOn(BackHandler, "addEventListener");
-  const platform = jest.replaceProperty(Platform, "OS", "android");
   await tap(/^Orchard Stn,/);
-  platform.restore();
 
   await act(async () => listen.mock.lastCall[1]());
   await settle();
+  platform.restore();
   expect(screen.getByLabelText(FIELD)).toHaveDisplayValue("orch");
 });
 
