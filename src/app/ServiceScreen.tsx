@@ -41,7 +41,7 @@ export function ServiceScreen({ navigation, route: { params } }: StackProps<"Ser
   };
 
   const withoutRoute = (): ReactElement => {
-    if (!catalogue || !tracks || focus) return <RouteLoading />;
+    if (!catalogue || !tracks) return <RouteLoading />;
     if (catalogue.stops.length === 0) return <NoBusData />;
     return <ServiceNotFound serviceNo={serviceNo} onSearch={() => navigation.popTo("Tabs", { screen: "Search" })} />;
   };
@@ -62,10 +62,12 @@ export function ServiceScreen({ navigation, route: { params } }: StackProps<"Ser
           onBack={navigation.goBack}
         />
       ) : (
-        <Screen>
-          <NavBar title="Route" onExit={navigation.goBack} />
-          {withoutRoute()}
-        </Screen>
+        size && (
+          <Screen>
+            <NavBar title="Route" onExit={navigation.goBack} />
+            {withoutRoute()}
+          </Screen>
+        )
       )}
       {size && sheetStopCode !== undefined && (
         <StopSheet

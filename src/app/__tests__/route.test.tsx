@@ -1,10 +1,12 @@
-import { screen, within } from "@testing-library/react-native";
+import { act, screen, within } from "@testing-library/react-native";
+import { Linking } from "react-native";
 import { metresBetween } from "@/domain/geo";
 import { SECOND } from "@/domain/time";
+import { serving } from "@/services/dataset/__tests__/serving";
 import { createMemoryBusData } from "../../../dev/database/memoryBusData";
 import { SAMPLE_SERVICES, SAMPLE_STOPS, THREE_SERVICES, UNKNOWN_SERVICE_NO } from "../../../dev/sample/landmarks";
-import { openBusData, sampleStop } from "../../../test/support/busData";
-import { launchApp, tap, wait } from "../../../test/support/launchApp";
+import { openBusData, readUpdateZip, sampleStop } from "../../../test/support/busData";
+import { launchApp, settle, tap, wait } from "../../../test/support/launchApp";
 import { tracksOf } from "../../../test/support/routeCoverage";
 import { packDatabase } from "../../../tools/dataset/packDataset";
 
@@ -16,6 +18,12 @@ const open = (serviceNo: string, stop?: { code: string }, options = {}) =>
 const focusStop = () => screen.getByLabelText(FOCUS);
 const timings = () => screen.getByLabelText(/^Service \w+( to .+)?: /);
 const expectService = (serviceNo: string) => expect(screen.getByLabelText(`Service ${serviceNo}`)).toBeOnTheScreen();
+
+async function followLinkTo(serviceNo: string) {
+  const [, listener] = jest.mocked(Linking.addEventListener).mock.lastCall;
+  act(() => listener({ url: `tiba://service/${serviceNo}` }));
+  await settle();
+}
 
 test("stepping along a route that calls at its interchange three times never jumps between the calls", async () => {
   const { busData } = await open(SAMPLE_SERVICES.figureOfEight, tampinesInterchange);
@@ -85,6 +93,13 @@ test("the final stop says that the route ends, and how far off the next bus is",
   expect(screen.getAllByText(/^\d+ stops? away$/)).not.toEqual([]);
 });
 
+test("with no stop it opens nearest the rider, and stays there as they move", async () => {
+  const { moveRider } = await launchApp({ position: await sampleStop(oppositeOrchard) });
+  await followLinkTo(SAMPLE_SERVICES.trunk);
+  await moveRider(await sampleStop(SAMPLE_STOPS.cityHall));
+  expect(focusStop()).toHaveAccessibleName(new RegExp(oppositeOrchard.code));
+});
+
 test("with no stop and no location it opens at the first stop, whatever the number's case", async () => {
   await open(SAMPLE_SERVICES.express.toUpperCase());
   expectService(SAMPLE_SERVICES.express);
@@ -118,6 +133,20 @@ test("an unknown service leads on to Search", async () => {
   await tap("Search stops and buses");
   await wait(SECOND);
   expect(screen.getByRole("tab", { name: "Search" })).toBeSelected();
+});
+
+test("a service that an update withdraws while it is open is then not found", async () => {
+  let finishDownload;
+  const source = serving(await readUpdateZip());
+  const downloaded = new Promise((resolve) => (finishDownload = resolve));
+  const dataset = { fetchLatest: (control) => downloaded.then(() => source.fetchLatest(control)) };
+  await launchApp({ link: "/settings", services: { dataset } });
+  await tap("Update bus data");
+  await followLinkTo(SAMPLE_SERVICES.withdrawn);
+  expectService(SAMPLE_SERVICES.withdrawn);
+
+  finishDownload();
+  expect(await screen.findByText("Service not found", {}, { timeout: 60 * SECOND })).toBeOnTheScreen();
 });
 
 test("with no bus data it offers the update", async () => {

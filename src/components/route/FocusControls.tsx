@@ -9,11 +9,12 @@ import { Stepper } from "./Stepper";
 
 interface FocusControlsProps extends LadderProps {
   tracks: readonly Track[];
-  /** The resting panel's height. Once large text has outgrown it, the timings go above the switch. */
+  /** The resting panel's height. Once large text has outgrown it, the timings go first. */
   room: number;
 }
 
 export function FocusControls({ tracks, focus, live, room, onFocus, onOpenStop }: FocusControlsProps): ReactElement {
+  const surfaces = useSurfaces();
   const [isCramped, setIsCramped] = useState(false);
   return (
     <View
@@ -21,8 +22,9 @@ export function FocusControls({ tracks, focus, live, room, onFocus, onOpenStop }
       onLayout={({ nativeEvent }) => nativeEvent.layout.height > room && setIsCramped(true)}
     >
       <DirectionSwitch tracks={tracks} focus={focus} onFocus={onFocus} />
-      <View style={[useSurfaces().card, styles.card]}>
+      <View style={[surfaces.card, styles.card, isCramped && styles.reversed]}>
         <Stepper focus={focus} onFocus={onFocus} onOpenStop={onOpenStop} />
+        <View style={surfaces.ruledAbove} />
         <FocusTimings focus={focus} live={live} />
       </View>
     </View>
@@ -32,5 +34,5 @@ export function FocusControls({ tracks, focus, live, room, onFocus, onOpenStop }
 const styles = StyleSheet.create({
   controls: { gap: 8 },
   reversed: { flexDirection: "column-reverse" },
-  card: { padding: 8 },
+  card: { gap: 8, padding: 8 },
 });

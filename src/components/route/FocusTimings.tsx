@@ -9,7 +9,6 @@ import { useWording } from "@/hooks/useWording";
 import { CountdownRing } from "../timings/CountdownRing";
 import { TimingColumns } from "../timings/TimingColumns";
 import { layout } from "../ui/layout";
-import { useSurfaces } from "../ui/surfaces";
 import { Text } from "../ui/Text";
 
 export function FocusTimings({ focus, live: { feed, buses } }: { focus: Focus; live: LiveBuses }): ReactElement {
@@ -17,7 +16,7 @@ export function FocusTimings({ focus, live: { feed, buses } }: { focus: Focus; l
   const wording = useWording(row.arrivals.map((bus) => bus.estimatedAt));
   const content = rowContent(row, feed, wording);
   return (
-    <View style={[layout.wrappingRow, styles.row, useSurfaces().ruledAbove]}>
+    <View style={[layout.wrappingRow, styles.row]}>
       <View style={[layout.row, styles.approach]}>
         <CountdownRing feed={feed} />
         <Text variant="caption" colour="muted" style={layout.fill}>
@@ -37,7 +36,7 @@ export function FocusTimings({ focus, live: { feed, buses } }: { focus: Focus; l
 }
 
 const styles = StyleSheet.create({
-  row: { columnGap: 2, marginTop: 8, paddingTop: 8, paddingHorizontal: 2 },
+  row: { columnGap: 2, paddingHorizontal: 2 },
   approach: { flexGrow: 1, flexBasis: 84 },
   timings: { maxWidth: "100%", marginLeft: "auto" },
   footnote: { textAlign: "right" },

@@ -1,4 +1,4 @@
-import { Fragment, type ReactElement, type Ref } from "react";
+import { Fragment, type ReactElement } from "react";
 import { View } from "react-native";
 import { groupBy } from "@/domain/collections";
 import type { Focus } from "@/domain/route/focus";
@@ -15,12 +15,13 @@ export interface LadderProps {
 
 interface SomeCalls {
   calls: readonly TrackCall[];
-  /** Given the spot just above the focus stop. */
-  focusRef?: Ref<View>;
+  /** Told how far down the focus stop's row begins. */
+  onFocusPlaced?: (top: number) => void;
 }
 
 /** Stops in order, each followed by the buses that have reached it and not the next. */
-export function Ladder({ calls, focusRef, focus, live, onFocus, onOpenStop }: LadderProps & SomeCalls): ReactElement {
+export function Ladder(props: LadderProps & SomeCalls): ReactElement {
+  const { calls, focus, live, onFocus, onOpenStop, onFocusPlaced } = props;
   const { track } = focus;
   const busesAfter = groupBy(live.buses, ({ metres }) =>
     Math.min(callReached(track, metres).sequence, track.last.sequence - 1),
@@ -32,7 +33,12 @@ export function Ladder({ calls, focusRef, focus, live, onFocus, onOpenStop }: La
         const isFocus = call === focus.call;
         return (
           <Fragment key={`${call.stop.code}/${call.visit}`}>
-            {isFocus && <View ref={focusRef} collapsable={false} />}
+            {isFocus && onFocusPlaced && (
+              <View
+                key={`${track.service.serviceNo}/${track.route.direction}`}
+                onLayout={({ nativeEvent }) => onFocusPlaced(nativeEvent.layout.y)}
+              />
+            )}
             <StopRung track={track} call={call} isFocus={isFocus} onPress={isFocus ? openStop : onFocus} />
             {busesAfter.get(call.sequence)?.map((bus) => (
               <BusRung key={bus.id} focus={focus} bus={bus} isStale={live.warning !== null} />

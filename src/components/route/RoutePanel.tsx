@@ -3,23 +3,18 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { Track } from "@/domain/route/track";
 import { MORE_BUSES } from "@/domain/route/wording";
-import { countOf } from "@/domain/text";
 import { MARGIN } from "@/theme/metrics";
 import { TimingsNotice } from "../timings/TimingsNotice";
 import { BottomSheet } from "../ui/BottomSheet";
-import { Button } from "../ui/Button";
 import { AccentChip } from "../ui/Chip";
 import { layout } from "../ui/layout";
 import { Notice } from "../ui/Notice";
 import { useSurfaces } from "../ui/surfaces";
 import { FocusControls } from "./FocusControls";
 import { FullLadder } from "./FullLadder";
-import { Ladder, type LadderProps } from "./Ladder";
+import type { LadderProps } from "./Ladder";
+import { NearbyLadder } from "./NearbyLadder";
 import { ServiceFacts } from "./ServiceFacts";
-
-/** At rest the panel shows this many stops, of which up to two come before the focus. */
-const NEARBY_STOPS = 4;
-const STOPS_BEFORE = 2;
 
 interface RoutePanelProps extends LadderProps {
   tracks: readonly Track[];
@@ -34,12 +29,10 @@ interface RoutePanelProps extends LadderProps {
 export const RoutePanel = memo(function RoutePanel(props: RoutePanelProps): ReactElement {
   const { tracks, caveat, heights, isPulledUp, onPull, ...ladder } = props;
   const { focus, live } = ladder;
-  const { calls } = focus.track;
   const surfaces = useSurfaces();
   const { bottom } = useSafeAreaInsets();
   const [showsTimetable, setShowsTimetable] = useState(false);
   const showsEveryStop = isPulledUp && !showsTimetable;
-  const firstNearby = Math.max(0, focus.call.sequence - 1 - STOPS_BEFORE);
 
   const pull = (isUp: boolean): void => {
     setShowsTimetable(false);
@@ -61,10 +54,7 @@ export const RoutePanel = memo(function RoutePanel(props: RoutePanelProps): Reac
         {isPulledUp ? (
           <ServiceFacts focus={focus} isOpen={showsTimetable} onToggle={() => setShowsTimetable(!showsTimetable)} />
         ) : (
-          <>
-            <Ladder {...ladder} calls={calls.slice(firstNearby, firstNearby + NEARBY_STOPS)} />
-            <Button shape="link" label={`All ${countOf(calls.length, "stop")}`} onPress={() => pull(true)} />
-          </>
+          <NearbyLadder {...ladder} onShowAll={() => pull(true)} />
         )}
       </ScrollView>
       {showsEveryStop && (

@@ -34,14 +34,16 @@ interface RouteViewProps {
 
 export function RouteView(props: RouteViewProps): ReactElement {
   const { tracks, focus, neighbours, caveat, size, isCovered, onFocus, onCycle, onOpenStop, onBack } = props;
-  const { barTop, panelHeights, padding } = useRouteLayout(size);
+  const { barTop, panelHeights, underBar, underNote } = useRouteLayout(size);
   const [viewport, setViewport] = useState<Viewport | null>(null);
   const [isPulledUp, setIsPulledUp] = useState(false);
   const lowerPanel = useCallback(() => setIsPulledUp(false), []);
   useBackButton(isPulledUp && !isCovered ? lowerPanel : undefined);
 
-  const mapBounds = useMemo(() => viewport && uncoveredBounds(viewport, size, padding), [padding, size, viewport]);
+  const mapBounds = useMemo(() => viewport && uncoveredBounds(viewport, size, underBar), [size, underBar, viewport]);
   const live = useLiveBuses(focus, isPulledUp ? SERVICE_AREA : mapBounds, !isCovered);
+  const note = live.warning ?? (live.hasMore ? MORE_BUSES : null);
+  const padding = note === null ? underBar : underNote;
   const camera = useRouteCamera({ focus, buses: live.buses, size, padding, viewport });
   const incidents = useRouteIncidents(focus.track);
   const shared = { focus, live, onFocus, onOpenStop };
@@ -59,7 +61,7 @@ export function RouteView(props: RouteViewProps): ReactElement {
       <View style={[styles.overMap, { marginTop: barTop, marginBottom: padding.bottom }]}>
         <RouteBar
           framing={camera.framing}
-          note={live.warning ?? (live.hasMore ? MORE_BUSES : null)}
+          note={note}
           onFrame={(framing) => {
             camera.setFraming(framing);
             lowerPanel();

@@ -81,7 +81,7 @@ const useStyles = themedStyles(({ colours }) => ({
     borderRadius: RADIUS.field,
     backgroundColor: colours.accentTint,
   },
-  captioned: { width: "23%" },
+  captioned: { width: "23%", maxWidth: 120 },
   caption: { maxWidth: "100%", fontSize: 11, letterSpacing: -0.2 },
   stop: { flex: 1, justifyContent: "center", gap: 1 },
 }));

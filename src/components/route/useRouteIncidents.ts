@@ -1,4 +1,4 @@
-import { type ReactNode, useCallback, useMemo, useState } from "react";
+import { type ReactNode, useCallback, useDeferredValue, useMemo, useState } from "react";
 import { type Incident, incidentsAlong } from "@/domain/incidents/incident";
 import type { MapMarker } from "@/domain/map/surface";
 import type { Track } from "@/domain/route/track";
@@ -12,7 +12,8 @@ interface RouteIncidents {
 }
 
 /** The incidents that lie on a route's line. */
-export function useRouteIncidents({ points }: Track): RouteIncidents {
+export function useRouteIncidents(track: Track): RouteIncidents {
+  const { points } = useDeferredValue(track);
   const { incidents } = useIncidents();
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const along = useMemo(() => incidentsAlong(incidents, points), [incidents, points]);

@@ -7,14 +7,15 @@ const GAP = 8;
 /** Holds the direction switch, the stepper and the stops either side. */
 const RESTING_PANEL_HEIGHT = 400;
 const LARGEST_RESTING_SHARE = 0.48;
-/** Keeps the tag of a bus at the edge of the frame on screen. */
-const TAG_ROOM = { above: 20, beside: 22 };
+const NOTE_HEIGHT = 28;
 
 interface RouteLayout {
   barTop: number;
   /** At rest, and pulled up to just under the bar. */
   panelHeights: number[];
-  padding: Padding;
+  /** The map's padding, without and with a note about the buses. */
+  underBar: Padding;
+  underNote: Padding;
 }
 
 export function useRouteLayout({ height }: Size): RouteLayout {
@@ -23,10 +24,12 @@ export function useRouteLayout({ height }: Size): RouteLayout {
     const barTop = top + GAP;
     const barBottom = barTop + TOUCH_TARGET;
     const resting = Math.round(Math.min(RESTING_PANEL_HEIGHT + bottom, height * LARGEST_RESTING_SHARE));
+    const underBar = { top: barBottom, right: 0, bottom: resting, left: 0 };
     return {
       barTop,
       panelHeights: [resting, height - barBottom - GAP],
-      padding: { top: barBottom + TAG_ROOM.above, right: TAG_ROOM.beside, bottom: resting, left: TAG_ROOM.beside },
+      underBar,
+      underNote: { ...underBar, top: barBottom + GAP + NOTE_HEIGHT },
     };
   }, [bottom, height, top]);
 }

@@ -1,4 +1,4 @@
-import { type ReactNode, useDeferredValue, useMemo } from "react";
+import { type ReactNode, useMemo } from "react";
 import type { Viewport } from "@/domain/map/camera";
 import type { MapMarker } from "@/domain/map/surface";
 import type { Focus } from "@/domain/route/focus";
@@ -16,9 +16,9 @@ type Marker = MapMarker<ReactNode>;
 /** Further out than this, full-sized buses would hide the line. */
 const DISTANT_ZOOM = 12;
 
-/** A route's ends, stops and arrows. There are many, so they follow a frame behind the line and the timings. */
+/** A route's ends, stops and arrows. */
 export function useLineMarkers(track: Track, viewport: Viewport | null, onFocus: (focus: Focus) => void): Marker[] {
-  const markers = useMemo(() => {
+  return useMemo(() => {
     if (!viewport) return [];
     const { stops, arrows } = signsIn(track, viewport);
     const ends = track.route.loopVia === null ? [track.first, track.last] : [track.first];
@@ -30,7 +30,6 @@ export function useLineMarkers(track: Track, viewport: Viewport | null, onFocus:
       ...arrows.map(arrowMarker),
     ];
   }, [onFocus, track, viewport]);
-  return useDeferredValue(markers);
 }
 
 export function useBusMarkers(focus: Focus, { buses, warning }: LiveBuses, zoom: number): Marker[] {

@@ -1,8 +1,11 @@
 import type { Bounds, LatLon } from "../geo";
-import { type Camera, type Padding, type Size, visibleBounds } from "../map/camera";
+import { type Camera, fitCamera, type Padding, type Size, visibleBounds } from "../map/camera";
 import { nearing, type RouteBus } from "./approach";
 import type { Focus } from "./focus";
 import { callAt, positionAt } from "./track";
+
+/** In points: room for a bus's tag, a terminus's name and the map's credit. */
+const LABEL_ROOM = 20;
 
 const STOPS_BEHIND = 2;
 /** The nearest bus is always framed, and the next two if they are this close. */
@@ -22,6 +25,10 @@ export function approachPoints(focus: Focus, buses: readonly RouteBus[]): LatLon
   const from = Math.min(...behind.map(({ metres }) => metres));
   const to = callAt(track, Math.max(call.sequence, STOPS_BEHIND + 1) + 1).metres;
   return [call.stop, positionAt(track, from), ...track.points.filter(({ metres }) => metres >= from && metres <= to)];
+}
+
+export function cameraFraming(points: readonly LatLon[], { width, height }: Size, padding: Padding): Camera {
+  return fitCamera(points, { width: width - 2 * LABEL_ROOM, height: height - 2 * LABEL_ROOM }, padding);
 }
 
 /** The part of the map that the bar and the panel leave in sight. */

@@ -1,11 +1,14 @@
 import { type RefObject, useCallback, useEffect, useEffectEvent, useRef, useState } from "react";
 import { isWithin } from "@/domain/geo";
-import { type Camera, fitCamera, type Padding, type Size, type Viewport } from "@/domain/map/camera";
+import type { Camera, Padding, Size, Viewport } from "@/domain/map/camera";
 import type { MapHandle } from "@/domain/map/surface";
 import type { RouteBus } from "@/domain/route/approach";
 import type { Focus } from "@/domain/route/focus";
-import { approachPoints, framedBuses, uncoveredBounds } from "@/domain/route/framing";
+import { approachPoints, cameraFraming, framedBuses, uncoveredBounds } from "@/domain/route/framing";
 import { usePrefersReducedMotion } from "../useDevice";
+
+/** Lets the panel be drawn first, since moving the map takes much longer. */
+const FRAMING_DELAY = 90;
 
 /** What the camera keeps in frame. It is the rider's once they have moved the map. */
 export type Framing = "approach" | "route" | "rider";
@@ -32,12 +35,12 @@ export function useRouteCamera({ focus, buses, size, padding, viewport }: Scene)
   const isTouched = useRef(false);
   const isAnimated = !usePrefersReducedMotion();
   const [framing, setFraming] = useState<Framing>("approach");
-  const [initialCamera] = useState(() => fitCamera(approachPoints(focus, buses), size, padding));
+  const [initialCamera] = useState(() => cameraFraming(approachPoints(focus, buses), size, padding));
 
   const frame = useEffectEvent(() => {
-    if (!viewport || framing === "rider") return;
+    if (!viewport || framing === "rider" || isTouched.current) return;
     const points = framing === "route" ? focus.track.points : approachPoints(focus, buses);
-    mapRef.current?.moveCamera({ ...fitCamera(points, size, padding), isAnimated });
+    mapRef.current?.moveCamera({ ...cameraFraming(points, size, padding), isAnimated });
   });
 
   const keepFocusInView = useEffectEvent(() => {
@@ -46,15 +49,15 @@ export function useRouteCamera({ focus, buses, size, padding, viewport }: Scene)
   });
 
   const isReady = viewport !== null;
-  const busIds = framedBuses(focus, buses)
-    .map(({ id }) => id)
-    .join();
+  const subject = framing === "route" ? focus.track : focus;
+  const busIds = (framing === "route" ? [] : framedBuses(focus, buses)).map(({ id }) => id).join();
   useEffect(() => {
     isTouched.current = false;
   }, [focus, framing]);
   useEffect(() => {
-    if (!isTouched.current) frame();
-  }, [busIds, focus, framing, isReady, size]);
+    const timer = setTimeout(() => frame(), FRAMING_DELAY);
+    return () => clearTimeout(timer);
+  }, [busIds, framing, isReady, padding, size, subject]);
   useEffect(() => keepFocusInView(), [focus]);
 
   const onTouch = useCallback(() => {

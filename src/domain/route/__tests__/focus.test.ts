@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { singapore } from "../../../../test/support/records";
 import { isWithin } from "../../geo";
 import { visibleBounds } from "../../map/camera";

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { createSimulator } from "../../../../dev/server/simulator/createSimulator";
 import { openBusData } from "../../../../test/support/busData";
 import { aCall, MORNING } from "../../../../test/support/records";

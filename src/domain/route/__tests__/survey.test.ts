@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { MORNING } from "../../../../test/support/records";
 import { DEFAULT_SETTINGS } from "../../settings";
 import { SECOND } from "../../time";
