@@ -48,7 +48,8 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: "Tiba uses your location to put the nearest stops and favourites first.",
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
-        motionUsagePermission: false,
+        // Never shown. expo-location links CoreMotion regardless, and App Store Connect rejects a build without this.
+        motionUsagePermission: "Tiba does not read your motion or fitness activity.",
       },
     ],
     // Its own backup rules would leave favourites behind when a rider changes phone.

@@ -164,6 +164,8 @@ describe("the iOS project", () => {
     const info = readPlist("Tiba/Info.plist");
     expect(Object.entries(info).filter(([key]) => /UsageDescription|BackgroundModes/.test(key))).toEqual([
       ["NSLocationWhenInUseUsageDescription", "Tiba uses your location to put the nearest stops and favourites first."],
+      // Required of any binary that links CoreMotion, as expo-location does.
+      ["NSMotionUsageDescription", "Tiba does not read your motion or fitness activity."],
     ]);
     expect(info.CFBundleURLTypes[0].CFBundleURLSchemes).toContain(LINK_SCHEME);
   });
