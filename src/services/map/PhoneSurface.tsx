@@ -9,6 +9,7 @@ import { PhoneMarker } from "./PhoneMarker";
 import { PhoneTiles } from "./PhoneTiles";
 import { fromCoordinate } from "./region";
 import { usePhoneCamera } from "./usePhoneCamera";
+import { useRemountKey } from "./useRemountKey";
 import { useUnpackedTiles } from "./useUnpackedTiles";
 
 interface Props extends MapSurfaceProps {
@@ -31,8 +32,13 @@ const BARE_VIEW: MapViewProps = {
 const ANDROID_VIEW: MapViewProps = { mapType: "none", minZoomLevel: Math.floor(MIN_ZOOM), maxZoomLevel: MAX_ZOOM };
 
 export function PhoneSurface(props: Props): ReactNode {
+  const { remountKey, markMapReady } = useRemountKey();
+  return <MapFrame key={remountKey} {...props} onMapReady={markMapReady} />;
+}
+
+function MapFrame({ onMapReady, ...props }: Props & { onMapReady: () => void }): ReactNode {
   const mapView = useRef<MapView>(null);
-  const { frameProps, mapProps } = usePhoneCamera(mapView, props);
+  const { frameProps, mapProps } = usePhoneCamera(mapView, props, onMapReady);
   const lacksKey = Platform.OS === "android" && !props.hasGoogleKey;
 
   return (

@@ -18,6 +18,7 @@ const MOVE_MILLISECONDS = 350;
 export function usePhoneCamera(
   mapView: RefObject<MapView | null>,
   { ref, initialCamera, padding, onViewportChange }: MapSurfaceProps,
+  onMapReady: () => void,
 ): PhoneCamera {
   const [initialRegion, setInitialRegion] = useState<Region | null>(null);
   const camera = useRef<Camera>(clampCamera(initialCamera));
@@ -57,6 +58,7 @@ export function usePhoneCamera(
       onMapReady: () => {
         isReady.current = true;
         moveCamera({ ...camera.current, isAnimated: false });
+        onMapReady();
       },
       onRegionChangeComplete: (region, { isGesture }) => {
         if (!isReady.current) return;

@@ -1,3 +1,5 @@
+import { EventEmitter } from "node:events";
+import { NavigationContext } from "@react-navigation/native";
 import { act, fireEvent, renderAsync, screen, waitFor } from "@testing-library/react-native";
 import { File, Paths } from "expo-file-system";
 import { createRef, Suspense } from "react";
@@ -40,6 +42,8 @@ const STOP = {
 };
 
 const propsOf = (type) => screen.UNSAFE_getByType(type).props;
+const fireLayout = () => fireEvent(screen.root, "layout", { nativeEvent: { layout: { width: 400, height: 800 } } });
+const becomeReady = () => act(() => propsOf(MapView).onMapReady());
 
 async function showMap({ hasGoogleKey = true, packs = installPacks(), ...changes } = {}) {
   const { Surface } = createPhoneMap({ hasGoogleKey, packs });
@@ -54,17 +58,31 @@ async function showMap({ hasGoogleKey = true, packs = installPacks(), ...changes
     onStatusChange: jest.fn(),
     ...changes,
   };
+  const navigationEvents = new EventEmitter();
+  const navigation = {
+    isFocused: () => true,
+    addListener: (eventName, listener) => {
+      navigationEvents.on(eventName, listener);
+      return () => navigationEvents.off(eventName, listener);
+    },
+  };
   const scene = (more) => (
-    <Suspense>
-      <Surface {...props} {...more} />
-    </Suspense>
+    <NavigationContext value={navigation}>
+      <Suspense>
+        <Surface {...props} {...more} />
+      </Suspense>
+    </NavigationContext>
   );
   const settle = () => waitFor(() => expect(props.onStatusChange.mock.lastCall[0].kind).not.toBe("unpacking"));
 
   await renderAsync(scene());
-  fireEvent(screen.root, "layout", { nativeEvent: { layout: { width: 400, height: 800 } } });
+  fireLayout();
   await settle();
-  return { ...props, update: (more) => screen.rerenderAsync(scene(more)) };
+  return {
+    ...props,
+    update: (more) => screen.rerenderAsync(scene(more)),
+    emitNavigationEvent: (eventName) => act(async () => navigationEvents.emit(eventName)),
+  };
 }
 
 afterEach(() => {
@@ -138,7 +156,6 @@ describe("the camera", () => {
     centre: { lat: expect.closeTo(CITY_CENTRE.lat, 4), lon: expect.closeTo(CITY_CENTRE.lon, 4) },
     zoom: 16,
   });
-  const becomeReady = () => act(() => propsOf(MapView).onMapReady());
   const comeToRest = (region) => act(() => propsOf(MapView).onRegionChangeComplete(region, { isGesture: false }));
   let animate;
   beforeEach(() => {
@@ -179,6 +196,49 @@ describe("the camera", () => {
     fireEvent(screen.root, "touchStart");
     comeToRest({ ...propsOf(MapView).initialRegion, longitude: 105 });
     expect(animate.mock.lastCall[0].longitude).toBeCloseTo(SERVICE_AREA.east, 6);
+  });
+});
+
+describe("returning to the map's screen", () => {
+  const getMapView = () => screen.UNSAFE_getByType(MapView).instance;
+
+  test("remounts an Android view that was detached before it was first ready", async () => {
+    jest.replaceProperty(Platform, "OS", "android");
+    const { emitNavigationEvent } = await showMap();
+    const originalView = getMapView();
+    await emitNavigationEvent("blur");
+    becomeReady();
+    await emitNavigationEvent("focus");
+    await act(async () => fireLayout());
+    expect(getMapView()).not.toBe(originalView);
+  });
+
+  test("remounts an Android view that was detached again before it restored its children", async () => {
+    jest.replaceProperty(Platform, "OS", "android");
+    const { emitNavigationEvent } = await showMap();
+    const originalView = getMapView();
+    becomeReady();
+    for (const eventName of ["blur", "focus", "blur", "focus"]) await emitNavigationEvent(eventName);
+    await act(async () => fireLayout());
+    expect(getMapView()).not.toBe(originalView);
+  });
+
+  test("keeps an Android view that was ready when it was detached", async () => {
+    jest.replaceProperty(Platform, "OS", "android");
+    const { emitNavigationEvent } = await showMap();
+    const originalView = getMapView();
+    becomeReady();
+    await emitNavigationEvent("blur");
+    await emitNavigationEvent("focus");
+    expect(getMapView()).toBe(originalView);
+  });
+
+  test("keeps an iOS view that was not yet ready", async () => {
+    const { emitNavigationEvent } = await showMap();
+    const originalView = getMapView();
+    await emitNavigationEvent("blur");
+    await emitNavigationEvent("focus");
+    expect(getMapView()).toBe(originalView);
   });
 });
 
