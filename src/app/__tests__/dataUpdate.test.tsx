@@ -6,46 +6,57 @@ import { launchApp, settle, tap, wait } from "../../../test/support/launchApp";
 import { aFavourite } from "../../../test/support/records";
 import { packDatabase } from "../../../tools/dataset/packDataset";
 
-async function update() {
+const getWorkCard = () => screen.getByRole("button", { name: /^Work/ });
+
+async function runUpdate() {
   await tap("Update bus data");
   while (screen.queryByRole("progressbar", { name: "Updating bus data" })) await wait(10);
   await settle();
 }
 
-test("an update says what changed, flags what favourites lost, and is not repeated", async () => {
-  const [removed, withdrawn] = await Promise.all([
-    sampleStop(SAMPLE_STOPS.removed),
-    openBusData().then((busData) => busData.getService(SAMPLE_SERVICES.withdrawn)),
-  ]);
-  const stops = await Promise.all(withdrawn.routes[0].calls.slice(1).map((call) => sampleStop(call.stop)));
-  const shared = stops.find((stop) => stop.serviceNos.length > 1);
-  const kept = shared.serviceNos.find((serviceNo) => serviceNo !== withdrawn.serviceNo);
-  const favourites = [
-    aFavourite({ label: "Old" }, removed),
-    aFavourite({ serviceNos: [withdrawn.serviceNo, kept], manualOrder: 1 }, shared),
-  ];
-  const { storage } = await launchApp({ favourites });
-
-  await tap("Settings", "tab");
-  await update();
+test("an update shows both dataset dates and the changes", async () => {
+  await launchApp({ link: "/settings" });
+  await runUpdate();
   expect(screen.getByText("7 Sep 2026")).toBeOnTheScreen();
   expect(screen.getByText("2 Mar 2026")).toBeOnTheScreen();
   expect(screen.getByText(`${SAMPLE_SERVICES.introduced}, ${SAMPLE_SERVICES.alsoIntroduced}`)).toBeOnTheScreen();
-  await update();
+});
+
+test("a second update reports that the data is up to date", async () => {
+  await launchApp({ link: "/settings" });
+  await runUpdate();
+  await runUpdate();
   expect(screen.getByText("Bus data is already up to date")).toBeOnTheScreen();
+});
 
-  await tap("Glance", "tab");
-  expect(
-    screen.getByRole("button", { name: `Old, ${removed.name}, stop ${removed.code}. Stop removed` }),
-  ).toBeOnTheScreen();
-  expect(screen.getByRole("button", { name: /^Work/ })).toHaveAccessibleName(
-    new RegExp(`Service ${kept} to .*Service 700 no longer stops here`),
-  );
+test("a favourite is flagged while its stop is removed, and works again when the stop returns", async () => {
+  const removedStop = await sampleStop(SAMPLE_STOPS.removed);
+  const { storage } = await launchApp({ favourites: [aFavourite({}, removedStop)] });
+  await tap("Settings");
+  await runUpdate();
+  await tap("Glance");
+  expect(getWorkCard()).toHaveAccessibleName(`Work, ${removedStop.name}, stop ${removedStop.code}. Stop removed`);
 
-  // The older data has the stop, as a later dataset might again.
+  // A new launch starts on the older dataset, which contains the stop.
   screen.unmount();
   await launchApp({ services: { storage } });
-  expect(screen.getByRole("button", { name: /^Old/ })).toHaveAccessibleName(/Service 14 to /);
+  expect(getWorkCard()).toHaveAccessibleName(/Service 14 to /);
+});
+
+test("a favourite that has lost a service says so and keeps its other services", async () => {
+  const withdrawnService = await (await openBusData()).getService(SAMPLE_SERVICES.withdrawn);
+  const stops = await Promise.all(withdrawnService.routes[0].calls.slice(1).map((call) => sampleStop(call.stop)));
+  const sharedStop = stops.find((stop) => stop.serviceNos.length > 1);
+  const remainingServiceNo = sharedStop.serviceNos.find((serviceNo) => serviceNo !== SAMPLE_SERVICES.withdrawn);
+  await launchApp({
+    link: "/settings",
+    favourites: [aFavourite({ serviceNos: [SAMPLE_SERVICES.withdrawn, remainingServiceNo] }, sharedStop)],
+  });
+  await runUpdate();
+  await tap("Glance");
+  expect(getWorkCard()).toHaveAccessibleName(
+    new RegExp(`Service ${remainingServiceNo} to .*Service 700 no longer stops here`),
+  );
 });
 
 test("a favourite whose stop is gone can be deleted", async () => {
@@ -72,7 +83,7 @@ test("a build with no bus data says so, and gets some", async () => {
   await busData.getVersions();
   await launchApp({ services: { busData } });
   expect(screen.getByText("No bus data yet")).toBeOnTheScreen();
-  await update();
+  await runUpdate();
   expect(screen.getByText("No favourites yet")).toBeOnTheScreen();
 });
 
