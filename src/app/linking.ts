@@ -1,4 +1,5 @@
 import type { LinkingOptions, NavigationState, PartialState } from "@react-navigation/native";
+import { Linking } from "react-native";
 import { type Link, LINK_SCHEME, linkPath, parseLink } from "@/domain/links";
 import type { StackParams, TabParams } from "./routes";
 
@@ -6,6 +7,8 @@ type State = PartialState<NavigationState>;
 
 export const linking: LinkingOptions<StackParams> = {
   prefixes: [`${LINK_SCHEME}://`],
+  // The default times out after 150 ms, which would drop a widget's link during a slow cold start.
+  getInitialURL: () => Linking.getInitialURL(),
   getStateFromPath: (path) => stateFor(parseLink(path)),
   getPathFromState: (state) => linkPath(linkFor(state) ?? { to: "glance" }),
 };

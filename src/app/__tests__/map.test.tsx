@@ -147,10 +147,10 @@ describe("incidents", () => {
     await wait(SECOND);
     expect(polls(lta)).toBe(2);
 
-    await tap("Settings", "tab");
+    await tap("Settings");
     await wait(3 * MINUTE);
     expect(polls(lta)).toBe(2);
-    await tap("Map", "tab");
+    await tap("Map");
     expect(polls(lta)).toBe(3);
 
     await tap("Incidents", "switch");

@@ -26,10 +26,10 @@ test("asks once for each distinct stop every 15 s, however slowly LTA answers", 
 
 test("asks nothing for a covered screen, and catches up on return", async () => {
   const { lta } = await launchApp({ favourites });
-  await tap("Settings", "tab");
+  await tap("Settings");
   await wait(MINUTE);
   expect(lta.stopsAsked()).toHaveLength(1);
-  await tap("Glance", "tab");
+  await tap("Glance");
   expect(lta.stopsAsked()).toHaveLength(2);
 });
 

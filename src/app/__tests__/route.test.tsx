@@ -132,7 +132,7 @@ test("an unknown service leads on to Search", async () => {
   expect(screen.getByText("Service not found")).toBeOnTheScreen();
   await tap("Search stops and buses");
   await wait(SECOND);
-  expect(screen.getByRole("tab", { name: "Search" })).toBeSelected();
+  expect(screen.getByRole("button", { name: "Search" })).toBeSelected();
 });
 
 test("a service that an update withdraws while it is open is then not found", async () => {

@@ -24,14 +24,14 @@ async function nearestCodes({ busData }, point) {
 test("acceptance 8: an empty field lists the 20 stops nearest the map's centre, with distances", async () => {
   const app = await launchApp({ link: "/map", position: PLACES.Orchard });
   await app.moveMap({ centre: PLACES.Woodlands });
-  await tap("Search", "tab");
+  await tap("Search");
   expect(listedCodes()).toEqual(await nearestCodes(app, PLACES.Woodlands));
   expect(rows(/\d k?m away/)).toHaveLength(20);
 });
 
 test("before the map is ever opened, nearby stops follow the rider from Tampines to Jurong", async () => {
   const app = await launchApp({ position: PLACES.Tampines });
-  await tap("Search", "tab");
+  await tap("Search");
   expect(listedCodes()).toEqual(await nearestCodes(app, PLACES.Tampines));
   await app.moveRider(PLACES["Jurong East"]);
   expect(listedCodes()).toEqual(await nearestCodes(app, PLACES["Jurong East"]));

@@ -16,11 +16,11 @@ test("display settings reach Glance at once, and outlast a restart", async () =>
   const card = () => screen.getByRole("button", { name: /^Work/ });
   expect(card()).toHaveTextContent(/Bedok IntDoubleSeats4\smin/);
 
-  await tap("Settings", "tab");
+  await tap("Settings");
   await tap("Bus type", "switch");
   await tap("Crowd level", "switch");
   await tap("Clock time", "radio");
-  await tap("Glance", "tab");
+  await tap("Glance");
   expect(card()).toHaveTextContent(/Bedok Int08:18/);
 
   screen.unmount();

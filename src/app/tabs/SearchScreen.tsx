@@ -1,7 +1,8 @@
 import { type ReactElement, useEffect, useMemo, useRef, useState } from "react";
-import { Keyboard, StyleSheet, type TextInput, View } from "react-native";
+import { Keyboard, KeyboardAvoidingView, StyleSheet, type TextInput, View } from "react-native";
 import type { ResultLinks } from "@/components/search/ResultList";
 import { SearchOutcome } from "@/components/search/SearchOutcome";
+import { layout } from "@/components/ui/layout";
 import { Screen } from "@/components/ui/Screen";
 import { SearchField } from "@/components/ui/SearchField";
 import { TitleBar } from "@/components/ui/TitleBar";
@@ -41,7 +42,9 @@ export function SearchScreen({ navigation, route }: TabProps<"Search">): ReactEl
       <View style={styles.field}>
         <SearchField ref={field} value={typed} onChange={setTyped} />
       </View>
-      <SearchOutcome typed={typed} {...links} />
+      <KeyboardAvoidingView behavior="padding" style={layout.fill}>
+        <SearchOutcome typed={typed} {...links} />
+      </KeyboardAvoidingView>
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import { Icon } from "@/components/ui/Icon";
 import { useSurfaces } from "@/components/ui/surfaces";
 import { Text } from "@/components/ui/Text";
@@ -14,6 +14,9 @@ const TABS = [
   { name: "Search", icon: "search" },
   { name: "Settings", icon: "settings" },
 ] as const;
+
+/** iOS maps the "tab" role to no accessibility trait, so VoiceOver would read a tab as plain text. */
+const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
 
 /** Four labels must share the narrowest phone, as in the platforms' own tab bars. */
 const LARGEST_LABEL_SCALE = 1.4;
@@ -30,7 +33,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           return (
             <Touchable
               key={name}
-              role="tab"
+              role={TAB_ROLE}
               aria-label={name}
               aria-selected={isActive}
               onPress={() => navigation.navigate(name, {})}

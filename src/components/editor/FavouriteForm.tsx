@@ -1,6 +1,6 @@
 import { useFormik } from "formik";
 import { type ReactElement, useEffect, useRef } from "react";
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
+import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
 import type { BoardRow } from "@/domain/arrivals/board";
 import { type DraftErrors, type FavouriteDraft, validateDraft } from "@/domain/favourites/draft";
 import type { BusStop } from "@/domain/network";
@@ -40,6 +40,8 @@ export function FavouriteForm(props: FavouriteFormProps): ReactElement {
     if (form.isSubmitting) return;
     // Both errors sit near the top, which a long list of services scrolls away.
     scroller.current?.scrollTo({ y: 0 });
+    // On Android the keyboard would cover the toast that reports a failed save.
+    Keyboard.dismiss();
     void form.submitForm();
   };
 

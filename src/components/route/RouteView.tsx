@@ -49,7 +49,8 @@ export function RouteView(props: RouteViewProps): ReactElement {
   const shared = { focus, live, onFocus, onOpenStop };
 
   return (
-    <View style={layout.fill} aria-hidden={isCovered}>
+    // Without collapsable={false}, toggling aria-hidden reparents the native map view, which drops its overlays.
+    <View collapsable={false} style={layout.fill} aria-hidden={isCovered}>
       <RouteMap
         {...shared}
         camera={camera}

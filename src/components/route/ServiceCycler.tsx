@@ -2,6 +2,7 @@ import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import type { Service } from "@/domain/network";
 import type { Neighbours } from "@/domain/route/focus";
+import { useVoiceOverAnnouncement } from "@/hooks/useVoiceOverAnnouncement";
 import { RADIUS, TOUCH_TARGET } from "@/theme/metrics";
 import { ServiceNumber } from "../timings/ServiceNumber";
 import { Icon } from "../ui/Icon";
@@ -22,6 +23,9 @@ interface ServiceCyclerProps {
 
 export const ServiceCycler = memo(function ServiceCycler(props: ServiceCyclerProps): ReactElement {
   const { service, neighbours, onCycle } = props;
+  const accessibilityLabel = `Service ${service.serviceNo}`;
+  useVoiceOverAnnouncement(accessibilityLabel);
+
   const arrow = (side: keyof Neighbours): ReactElement | null =>
     neighbours && (
       <Touchable
@@ -43,7 +47,7 @@ export const ServiceCycler = memo(function ServiceCycler(props: ServiceCyclerPro
   return (
     <View style={[useSurfaces().floating, styles.pill, neighbours ? styles.cycler : styles.alone]}>
       {arrow("previous")}
-      <View accessible role="heading" aria-label={`Service ${service.serviceNo}`} aria-live="polite">
+      <View accessible role="heading" aria-label={accessibilityLabel} aria-live="polite">
         <ServiceNumber service={service} />
       </View>
       {arrow("next")}

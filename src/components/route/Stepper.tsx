@@ -4,6 +4,7 @@ import type { Focus } from "@/domain/route/focus";
 import { callAt } from "@/domain/route/track";
 import { describePlace } from "@/domain/route/wording";
 import { joinParts } from "@/domain/text";
+import { useVoiceOverAnnouncement } from "@/hooks/useVoiceOverAnnouncement";
 import { RADIUS, TOUCH_TARGET } from "@/theme/metrics";
 import { themedStyles } from "@/theme/theme";
 import { Icon, type IconName } from "../ui/Icon";
@@ -23,7 +24,9 @@ export function Stepper({ focus: { track, call }, onFocus, onOpenStop }: Stepper
   const styles = useStyles();
   const [hasCaptions, setHasCaptions] = useState(true);
   const { name, code } = call.stop;
-  const place = describePlace(track, call);
+  const sequenceLabel = describePlace(track, call);
+  const accessibilityLabel = joinParts([name, code, sequenceLabel], ", ");
+  useVoiceOverAnnouncement(accessibilityLabel);
 
   const step = (label: string, icon: IconName, by: number): ReactElement => {
     const target = callAt(track, call.sequence + by);
@@ -53,7 +56,7 @@ export function Stepper({ focus: { track, call }, onFocus, onOpenStop }: Stepper
     <View style={styles.stepper}>
       {step("Previous stop", "chevron-back", -1)}
       <Touchable
-        aria-label={joinParts([name, code, place], ", ")}
+        aria-label={accessibilityLabel}
         aria-live="polite"
         accessibilityHint="Shows every service at this stop"
         onPress={() => onOpenStop(code)}
@@ -63,7 +66,7 @@ export function Stepper({ focus: { track, call }, onFocus, onOpenStop }: Stepper
           {name}
         </Text>
         <Text variant="caption" colour="muted" tabular centred>
-          {joinParts([code, place])}
+          {joinParts([code, sequenceLabel])}
         </Text>
       </Touchable>
       {step("Next stop", "chevron-forward", 1)}

@@ -50,7 +50,6 @@ export function ResultList({
   return (
     <ScrollView
       ref={list}
-      automaticallyAdjustKeyboardInsets
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={Keyboard.dismiss}
       contentContainerStyle={[styles.list, { paddingBottom: bottom + MARGIN }]}

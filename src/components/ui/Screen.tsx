@@ -6,7 +6,9 @@ import { CONTENT_COLUMN, MARGIN } from "@/theme/metrics";
 /** A screen's column, clear of the status bar. */
 export function Screen(props: Omit<ViewProps, "style">): ReactElement {
   const { top, left, right } = useSafeAreaInsets();
-  return <View style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]} {...props} />;
+  const padding = { paddingTop: top, paddingLeft: left, paddingRight: right };
+  // Without collapsable={false}, toggling aria-hidden reparents the native children.
+  return <View collapsable={false} style={[styles.screen, padding]} {...props} />;
 }
 
 /** A screen's scrolling body, clear of the home bar. */
