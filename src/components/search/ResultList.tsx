@@ -26,7 +26,10 @@ export function ResultList({
   const { kind, query } = results;
   const list = useRef<ScrollView>(null);
   const { bottom } = useSafeAreaInsets();
-  useEffect(() => list.current?.scrollTo({ y: 0, animated: false }), [query]);
+  const scrollOffset = useRef(0);
+  useEffect(() => {
+    if (scrollOffset.current > 0) list.current?.scrollTo({ y: 0, animated: false });
+  }, [query]);
 
   const rows = resultRows(results);
   const count = useRowsToDraw(query, rows.length);
@@ -51,6 +54,8 @@ export function ResultList({
     <ScrollView
       ref={list}
       keyboardShouldPersistTaps="handled"
+      onScroll={({ nativeEvent }) => (scrollOffset.current = nativeEvent.contentOffset.y)}
+      scrollEventThrottle={16}
       onScrollBeginDrag={Keyboard.dismiss}
       contentContainerStyle={[styles.list, { paddingBottom: bottom + MARGIN }]}
     >

@@ -1,8 +1,9 @@
 import { useEffect, useState } from "react";
 import { useWindowDimensions } from "react-native";
 
-/** In points of window, which the list shares with the bars above and below it. */
-const HEIGHT_PER_ROW = 72;
+const MEAN_ROW_HEIGHT = 72;
+/** The title, the search field and the tab bar. */
+const RESERVED_HEIGHT = 170;
 const ROWS_PER_BATCH = 5;
 
 /** In milliseconds: longer than the gap between most riders' keys. */
@@ -11,7 +12,7 @@ const FRAME = 16;
 
 /** A screenful for each new query. The rest follow when the typing pauses, a few at a time so that no key waits. */
 export function useRowsToDraw(query: string, total: number): number {
-  const screenful = Math.ceil(useWindowDimensions().height / HEIGHT_PER_ROW);
+  const screenful = Math.ceil((useWindowDimensions().height - RESERVED_HEIGHT) / MEAN_ROW_HEIGHT);
   const [drawn, setDrawn] = useState({ query, batches: 0 });
   if (drawn.query !== query) setDrawn({ query, batches: 0 });
 

@@ -25,7 +25,8 @@ interface StopRowProps extends FoundStop {
 export const StopRow = memo(function StopRow({ onPress, ...found }: StopRowProps): ReactElement {
   const styles = useStyles();
   const surfaces = useSurfaces();
-  const { stop, metres, highlights } = found;
+  const { stop, metres } = found;
+  const highlights = found.getHighlights?.();
   return (
     <Touchable
       aria-label={describeFoundStop(found, SERVICES_SHOWN)}

@@ -7,10 +7,13 @@ import { LITERAL_RANKS, literalRank, WORD_RANKS, wordRank } from "./ranks";
 import { entriesHolding, type SearchIndex, type StopEntry } from "./searchIndex";
 import { holdsAny, type Term, termsFor } from "./terms";
 
-/** A stop in a list: with `highlights` if it matches a query, or `metres` if it is listed for being near. */
+type StopHighlights = Record<"name" | "code" | "road", Segment[]>;
+
+/** A stop in a list: with `getHighlights` if it matches a query, or `metres` if it is listed for being near. */
 export interface FoundStop {
   stop: CatalogueStop;
-  highlights?: Record<"name" | "code" | "road", Segment[]>;
+  /** Computed on demand, because a keystroke renders only the first few results. */
+  getHighlights?: () => StopHighlights;
   metres?: number;
 }
 
@@ -18,34 +21,49 @@ export interface FoundStop {
 export function findStops(index: SearchIndex, query: string, origin: LatLon, count: number): FoundStop[] {
   const keywords = keywordsOf(query);
   const code = stopCodeIn(keywords);
-  const holders = index.stops.filter(({ text, stop }) => text.includes(query) || stop.code === code);
-  // One letter is in nearly every stop. Where enough names start with it, the rest need no ranking.
-  const leaders = holders.filter(({ name, stop }) => name.startsWith(query) || stop.code === code);
-  const literalGroups = groupBy(leaders.length < count ? holders : leaders, (entry) => literalRank(entry, query, code));
-  const literal = best(literalGroups, LITERAL_RANKS, origin, count).map(({ stop }) => asTyped(stop, query, code));
-  if (literal.length === count || keywords.length === 0) return literal;
+  const substringMatches = findSubstringMatches(index, query, code);
+  // A single letter matches nearly every stop. If `count` names start with it, the other matches need no ranking.
+  const prefixMatches = substringMatches.filter(({ name, stop }) => name.startsWith(query) || stop.code === code);
+  const candidates = prefixMatches.length < count ? substringMatches : prefixMatches;
+  const literalGroups = groupBy(candidates, (entry) => literalRank(entry, query, code));
+  const literalResults = best(literalGroups, LITERAL_RANKS, origin, count).map(({ stop }) => ({
+    stop,
+    getHighlights: () => highlightSubstring(stop, query, code),
+  }));
+  if (literalResults.length === count || keywords.length === 0) return literalResults;
 
   const terms = termsFor(keywords);
-  const others = entriesHolding(index, terms).filter((entry) => !holders.includes(entry));
-  const wordGroups = groupBy(others, (entry) => wordRank(entry, terms));
-  const rest = best(wordGroups, WORD_RANKS, origin, count - literal.length).map((entry) => byWords(entry, terms));
-  return [...literal, ...rest];
+  const listedEntries = new Set(substringMatches);
+  const wordMatches = entriesHolding(index, terms).filter((entry) => !listedEntries.has(entry));
+  const wordGroups = groupBy(wordMatches, (entry) => wordRank(entry, terms));
+  const wordResults = best(wordGroups, WORD_RANKS, origin, count - literalResults.length).map((entry) => ({
+    stop: entry.stop,
+    getHighlights: () => highlightTerms(entry, terms),
+  }));
+  return [...literalResults, ...wordResults];
 }
 
-function asTyped(stop: CatalogueStop, query: string, namedCode: string | undefined): FoundStop {
-  const code = highlightLiteral(stop.code, stop.code === namedCode ? namedCode : query);
+/** The entries that contain `query`, and the entry whose stop code is `code`. */
+function findSubstringMatches(index: SearchIndex, query: string, code: string | undefined): StopEntry[] {
+  const matches = index.findStopsBySubstring(query);
+  if (code === undefined) return matches;
+  return [...new Set([...matches, ...index.findStopsBySubstring(code).filter(({ stop }) => stop.code === code)])];
+}
+
+function highlightSubstring(stop: CatalogueStop, query: string, queriedCode: string | undefined): StopHighlights {
   return {
-    stop,
-    highlights: { name: highlightLiteral(stop.name, query), code, road: highlightLiteral(stop.road, query) },
+    name: highlightLiteral(stop.name, query),
+    code: highlightLiteral(stop.code, stop.code === queriedCode ? queriedCode : query),
+    road: highlightLiteral(stop.road, query),
   };
 }
 
-function byWords({ stop, words }: StopEntry, terms: readonly Term[]): FoundStop {
-  const pieces = terms.flatMap(({ whole, begun }) => (holdsAny(words, whole) ? whole : begun));
-  const code = [{ text: stop.code, isMatch: false }];
+function highlightTerms({ stop, words }: StopEntry, terms: readonly Term[]): StopHighlights {
+  const substrings = terms.flatMap(({ whole, begun }) => (holdsAny(words, whole) ? whole : begun));
   return {
-    stop,
-    highlights: { name: highlightPieces(stop.name, pieces), code, road: highlightPieces(stop.road, pieces) },
+    name: highlightPieces(stop.name, substrings),
+    code: [{ text: stop.code, isMatch: false }],
+    road: highlightPieces(stop.road, substrings),
   };
 }
 

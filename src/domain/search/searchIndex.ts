@@ -3,6 +3,7 @@ import { memoise } from "../map/memoise";
 import type { Catalogue, CatalogueService, CatalogueStop } from "../network";
 import { foldText } from "../text";
 import { EQUIVALENTS } from "./abbreviations";
+import { buildSubstringIndex, type FindBySubstring } from "./substringIndex";
 import { holdsAny, type Term } from "./terms";
 import { wordLine, wordsOf } from "./words";
 
@@ -11,8 +12,6 @@ export interface StopEntry extends LatLon {
   stop: CatalogueStop;
   name: string;
   road: string;
-  /** Name, road and code, a line each. */
-  text: string;
   nameWords: string;
   nameWordCount: number;
   /** The word lines of name and road. */
@@ -21,6 +20,8 @@ export interface StopEntry extends LatLon {
 
 export interface SearchIndex {
   stops: StopEntry[];
+  /** Matches a stop's name, road or code. */
+  findStopsBySubstring: FindBySubstring<StopEntry>;
   services: { service: CatalogueService; number: string }[];
   /** Every word of a name, a road or an abbreviation's spellings, and the stops that hold it. */
   vocabulary: ReadonlyMap<string, StopEntry[]>;
@@ -49,7 +50,6 @@ export function buildSearchIndex({ stops, services }: Pick<Catalogue, "stops" | 
       lon: stop.lon,
       name: name.folded,
       road: road.folded,
-      text: [name.folded, road.folded, stop.code].join("\n"),
       nameWords: name.line,
       nameWordCount: name.holdersOfWords.length,
       words: [name.line, road.line].join("\n"),
@@ -60,6 +60,7 @@ export function buildSearchIndex({ stops, services }: Pick<Catalogue, "stops" | 
 
   return {
     stops: entries,
+    findStopsBySubstring: buildSubstringIndex(entries, ({ name, road, stop }) => `${name}\n${road}\n${stop.code}`),
     services: services.map((service) => ({ service, number: foldText(service.serviceNo) })),
     vocabulary,
   };

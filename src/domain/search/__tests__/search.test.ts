@@ -17,7 +17,7 @@ function networkOf(stops: string[], serviceNos: string[] = []) {
   const find = (typed: string, origin = CITY_CENTRE) => search(index, cleanQuery(typed), origin);
   return {
     find,
-    stops: (typed: string, field = "name") => find(typed).stops.map(({ highlights }) => marked(highlights[field])),
+    stops: (typed: string, field = "name") => find(typed).stops.map((result) => marked(result.getHighlights()[field])),
     services: (typed: string) => find(typed).services.map(({ highlights }) => marked(highlights)),
   };
 }
@@ -159,7 +159,8 @@ describe("when nothing matches", () => {
     ["angmokio", "ang mo kio"],
     ["vivo city", "vivocity"],
   ])("%s is taken for %s", (typed, query) => {
-    expect(town.find(typed)).toEqual({ ...town.find(query), kind: "corrected" });
+    expect(town.find(typed)).toMatchObject({ kind: "corrected", query });
+    expect(town.stops(typed)).toEqual(town.stops(query));
   });
 
   test.each(["klemnti", "clemnti statoin", "84008", "148", "hospitel"])("%s is not guessed at", (typed) => {
@@ -196,7 +197,8 @@ describe("for any names and query", () => {
         const { kind, stops } = networkOf(stopNames).find(typed);
         expect(stops.length === 0).toBe(kind === "none");
         expect(new Set(stops.map(({ stop }) => stop)).size).toBe(Math.min(stops.length, MAX_RESULTS));
-        for (const { stop, highlights } of stops) {
+        for (const { stop, getHighlights } of stops) {
+          const highlights = getHighlights();
           expect(highlights.name.map((segment) => segment.text).join("")).toBe(stop.name);
           expect(Object.values(highlights).map(marked).join()).toContain("[");
         }
