@@ -3,8 +3,7 @@ import { View } from "react-native";
 import type { BusTagContent } from "@/domain/route/wording";
 import { RADIUS } from "@/theme/metrics";
 import { themedStyles } from "@/theme/theme";
-import { BusTypeIcon } from "../timings/BusTypeIcon";
-import { CrowdBars } from "../timings/CrowdBars";
+import { BusIcons } from "../timings/BusIcons";
 import { LARGEST_TEXT_SCALE, Text } from "../ui/Text";
 
 interface BusTagProps extends BusTagContent {
@@ -29,8 +28,7 @@ export function BusTag(props: BusTagProps): ReactElement | null {
           {timing}
         </Text>
       )}
-      {busType && <BusTypeIcon type={busType} />}
-      {load && <CrowdBars load={load} isStale={isStale} />}
+      <BusIcons busType={busType} load={load} isStale={isStale} />
     </View>
   );
 }

@@ -12,7 +12,9 @@ import { HoursRow } from "./HoursRow";
 import { ServiceRow } from "./ServiceRow";
 
 /** Enough to fill the half-open sheet. */
-const FIRST_ROWS = 6;
+const INITIAL_ROW_COUNT = 5;
+/** Small enough that a batch does not delay a tap. */
+const ROWS_PER_BATCH = 3;
 
 interface StopBoardProps {
   stopCode: string;
@@ -46,8 +48,9 @@ export function StopBoard({ stopCode, showsHours, onPressRow }: StopBoardProps):
       }
       ListHeaderComponent={showsHours ? null : <TimingsNotice feed={feed} style={styles.notice} />}
       ListEmptyComponent={feed.status === "loading" && !showsHours ? LoadingRows : null}
-      initialNumToRender={FIRST_ROWS}
-      maxToRenderPerBatch={FIRST_ROWS}
+      initialNumToRender={INITIAL_ROW_COUNT}
+      maxToRenderPerBatch={ROWS_PER_BATCH}
+      windowSize={5}
       contentContainerStyle={[styles.list, { paddingBottom: bottom }]}
     />
   );
@@ -56,7 +59,7 @@ export function StopBoard({ stopCode, showsHours, onPressRow }: StopBoardProps):
 function LoadingRows(): ReactElement {
   return (
     <View accessible role="progressbar" aria-label="Loading timings">
-      {Array.from({ length: FIRST_ROWS }, (_, index) => (
+      {Array.from({ length: INITIAL_ROW_COUNT }, (_, index) => (
         <View key={index} style={styles.loadingRow}>
           <Skeleton width={90} height={36} />
           <Skeleton width={170} height={36} />

@@ -1,11 +1,10 @@
-import type { ReactElement, ReactNode } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import type { Arrival } from "@/domain/arrivals/arrival";
 import { BUS_TYPE_WORDS, LOAD_WORDS } from "@/domain/arrivals/wording";
 import type { TimingDisplay } from "@/domain/settings";
 import { Text } from "../ui/Text";
-import { BusTypeIcon } from "./BusTypeIcon";
-import { CrowdBars } from "./CrowdBars";
+import { BusIcons } from "./BusIcons";
 import { NoWheelchairIcon } from "./NoWheelchairIcon";
 
 interface BusBadgesProps {
@@ -17,24 +16,24 @@ interface BusBadgesProps {
 }
 
 export function BusBadges({ bus, display, isStale, isWorded }: BusBadgesProps): ReactElement {
-  const { busType, load, isScheduled } = bus;
-  const badge = (icon: ReactNode, word: string): ReactNode =>
-    isWorded ? (
-      <View style={styles.badge}>
-        {icon}
-        <Caption>{word}</Caption>
-      </View>
-    ) : (
-      icon
-    );
+  const busType = display.showBusType && !bus.isScheduled ? bus.busType : null;
+  const load = display.showCrowd ? bus.load : null;
   return (
     <View style={[styles.badges, isWorded && styles.worded]}>
-      {isScheduled && <Caption>{isWorded ? "Scheduled" : "Sched."}</Caption>}
-      {display.showBusType &&
-        busType &&
-        !isScheduled &&
-        badge(<BusTypeIcon type={busType} />, BUS_TYPE_WORDS[busType].short)}
-      {display.showCrowd && load && badge(<CrowdBars load={load} isStale={isStale} />, LOAD_WORDS[load].short)}
+      {bus.isScheduled && <Caption>{isWorded ? "Scheduled" : "Sched."}</Caption>}
+      {!isWorded && <BusIcons busType={busType} load={load} isStale={isStale} />}
+      {isWorded && busType && (
+        <View style={styles.badge}>
+          <BusIcons busType={busType} />
+          <Caption>{BUS_TYPE_WORDS[busType].short}</Caption>
+        </View>
+      )}
+      {isWorded && load && (
+        <View style={styles.badge}>
+          <BusIcons load={load} isStale={isStale} />
+          <Caption>{LOAD_WORDS[load].short}</Caption>
+        </View>
+      )}
       {!bus.hasWheelchairAccess && <NoWheelchairIcon />}
     </View>
   );

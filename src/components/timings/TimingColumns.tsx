@@ -43,14 +43,12 @@ export function TimingColumns({ row, content: { buses, absence }, status, wordin
     if (!bus) return <Text colour="muted">–</Text>;
     return (
       <>
-        <Text colour="muted">
-          {endsElsewhere(bus, row) && "*"}
-          <TimingFigure
-            timing={timingOf(bus, wording.now, wording.display.timeFormat)}
-            isStale={isStale}
-            rank={slot === 0 ? "first" : "later"}
-          />
-        </Text>
+        <TimingFigure
+          timing={timingOf(bus, wording.now, wording.display.timeFormat)}
+          isStale={isStale}
+          rank={slot === 0 ? "first" : "later"}
+          hasFootnote={endsElsewhere(bus, row)}
+        />
         <BusBadges bus={bus} display={wording.display} isStale={isStale} />
         {hasSeveralVisits(row) && (
           <Text variant="caption" colour="muted">

@@ -7,9 +7,11 @@ interface TimingFigureProps {
   /** Greys it out. */
   isStale: boolean;
   rank: "card" | "first" | "later";
+  /** Prefixes an asterisk, which the row's footnote explains. */
+  hasFootnote?: boolean;
 }
 
-export function TimingFigure({ timing, isStale, rank }: TimingFigureProps): ReactElement {
+export function TimingFigure({ timing, isStale, rank, hasFootnote }: TimingFigureProps): ReactElement {
   const liveColour = timing.isArriving ? "accent" : "text";
   const cardVariant = timing.figure.length > 3 ? "title" : "firstBus";
   return (
@@ -19,6 +21,7 @@ export function TimingFigure({ timing, isStale, rank }: TimingFigureProps): Reac
       colour={isStale ? "muted" : liveColour}
       tabular
     >
+      {hasFootnote && <Text colour="muted">*</Text>}
       {timing.figure}
       {timing.unit && (
         <Text variant={rank === "card" ? "label" : "caption"} colour="muted">

@@ -1,5 +1,5 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import type { ColourName } from "@/theme/palette";
 import { useTheme } from "@/theme/theme";
 
@@ -12,6 +12,6 @@ interface IconProps {
 }
 
 /** Always decoration: whatever holds it carries the label. */
-export function Icon({ name, size = 20, colour = "accent" }: IconProps): ReactElement {
+export const Icon = memo(function Icon({ name, size = 20, colour = "accent" }: IconProps): ReactElement {
   return <Ionicons name={name} size={size} color={useTheme().colours[colour]} aria-hidden />;
-}
+});

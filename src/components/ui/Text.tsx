@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from "react-native";
 import { FONTS, TYPE } from "@/theme/metrics";
 import type { ColourName } from "@/theme/palette";
-import { useTheme } from "@/theme/theme";
+import { themedStyles } from "@/theme/theme";
 
 /** Layouts are made to hold text of twice its size. */
 export const LARGEST_TEXT_SCALE = 2;
@@ -25,7 +25,7 @@ export function Text({
   style,
   ...rest
 }: TextProps): ReactElement {
-  const color = useTheme().colours[colour];
+  const colourStyles = useColourStyles();
   return (
     <NativeText
       maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
@@ -34,7 +34,7 @@ export function Text({
         weight && styles[weight],
         tabular && styles.tabular,
         centred && styles.centred,
-        { color },
+        colourStyles[colour],
         style,
       ]}
       {...rest}
@@ -51,3 +51,7 @@ const styles = StyleSheet.create({
   tabular: { fontVariant: ["tabular-nums"] },
   centred: { textAlign: "center" },
 });
+
+const useColourStyles = themedStyles(({ colours }) =>
+  Object.fromEntries(Object.entries(colours).map(([name, color]) => [name, { color }])),
+);
