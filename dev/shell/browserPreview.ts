@@ -11,7 +11,7 @@ import { createBrowserConnectivity } from "./browserConnectivity";
 import { holdPageIcon } from "./holdPageIcon";
 import type { Preview } from "./PreviewShell";
 
-const FIRST_SCREEN_ALLOWANCE = 500;
+const PRELOAD_DELAY_MS = 1500;
 
 export function createPreview(): Preview {
   const config: PreviewConfig = JSON.parse(document.getElementById(PREVIEW_CONFIG_ID)?.textContent ?? "");
@@ -24,7 +24,7 @@ export function createPreview(): Preview {
     controls,
     onReset: () => void AsyncStorage.clear().then(() => window.location.assign("/")),
     loadTheRest: async () => {
-      await new Promise((resolve) => setTimeout(resolve, FIRST_SCREEN_ALLOWANCE));
+      await new Promise((resolve) => setTimeout(resolve, PRELOAD_DELAY_MS));
       await Promise.all([busData.getVersions(), map.preload(), holdPageIcon()]);
     },
     services: {

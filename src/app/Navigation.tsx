@@ -3,15 +3,16 @@ import { createStackNavigator, type StackNavigationOptions } from "@react-naviga
 import { hide as hideSplash } from "expo-splash-screen";
 import { type ReactElement, useMemo } from "react";
 import { layout } from "@/components/ui/layout";
+import { useAppTheme } from "@/hooks/useAppTheme";
 import { usePrefersReducedMotion } from "@/hooks/useDevice";
-import { type Theme, useTheme } from "@/theme/theme";
+import type { Theme } from "@/theme/theme";
 import { AboutScreen } from "./AboutScreen";
 import { FavouriteEditorScreen } from "./FavouriteEditorScreen";
 import { linking } from "./linking";
 import { MapStyleScreen } from "./MapStyleScreen";
 import { NotFoundScreen } from "./NotFoundScreen";
 import type { StackParams } from "./routes";
-import { withScreenBoundary } from "./ScreenBoundary";
+import { ScreenLayout } from "./ScreenLayout";
 import { ServiceScreen } from "./ServiceScreen";
 import { Tabs } from "./tabs/Tabs";
 import { UpgradeScreen } from "./UpgradeScreen";
@@ -20,7 +21,7 @@ import { WidgetsScreen } from "./WidgetsScreen";
 const Stack = createStackNavigator<StackParams>();
 
 export function Navigation(): ReactElement {
-  const theme = useTheme();
+  const theme = useAppTheme();
   const navigationTheme = useMemo(() => toNavigationTheme(theme), [theme]);
   const isStill = usePrefersReducedMotion();
   const page: StackNavigationOptions = {
@@ -39,8 +40,9 @@ export function Navigation(): ReactElement {
       documentTitle={{ enabled: false }}
       onReady={hideSplash}
     >
-      <Stack.Navigator screenOptions={page} screenLayout={withScreenBoundary}>
-        <Stack.Screen name="Tabs" component={Tabs} />
+      <Stack.Navigator screenOptions={page} screenLayout={(props) => <ScreenLayout {...props} />}>
+        {/* Each tab has its own ScreenLayout. */}
+        <Stack.Screen name="Tabs" component={Tabs} layout={({ children }) => children} />
         <Stack.Screen name="Service" getComponent={() => ServiceScreen} />
         <Stack.Screen name="FavouriteEditor" getComponent={() => FavouriteEditorScreen} options={modal} />
         <Stack.Screen name="Upgrade" getComponent={() => UpgradeScreen} options={modal} />

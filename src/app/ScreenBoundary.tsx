@@ -1,32 +1,19 @@
-import { QueryErrorResetBoundary } from "@tanstack/react-query";
-import { Component, type ReactElement, type ReactNode } from "react";
+import { Component, type ReactNode } from "react";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Screen, ScreenBody } from "@/components/ui/Screen";
 
-interface ScreenLayoutProps {
+export interface ScreenLayoutProps {
   navigation: { canGoBack: () => boolean; goBack: () => void };
   children: ReactNode;
-}
-
-/** A navigator's `screenLayout`: a screen that throws shows a way on, and leaves the others standing. */
-export function withScreenBoundary({ navigation, children }: ScreenLayoutProps): ReactElement {
-  return (
-    <QueryErrorResetBoundary>
-      {({ reset }) => (
-        <ScreenBoundary navigation={navigation} onRetry={reset}>
-          {children}
-        </ScreenBoundary>
-      )}
-    </QueryErrorResetBoundary>
-  );
 }
 
 interface BoundaryState {
   hasFailed: boolean;
 }
 
-class ScreenBoundary extends Component<ScreenLayoutProps & { onRetry: () => void }, BoundaryState> {
+/** The error boundary of one screen. Its fallback offers a retry and back navigation. */
+export class ScreenBoundary extends Component<ScreenLayoutProps & { onRetry: () => void }, BoundaryState> {
   override state = { hasFailed: false };
 
   static getDerivedStateFromError(): BoundaryState {

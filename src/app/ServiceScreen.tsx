@@ -12,13 +12,13 @@ import { openingCaveat } from "@/domain/route/wording";
 import { useRouteFocus } from "@/hooks/route/useRouteFocus";
 import { useTracks, useTracksAhead } from "@/hooks/route/useTracks";
 import { useRequiredCatalogue, useStopNamer } from "@/hooks/useBusData";
-import { useSize } from "@/hooks/useSize";
+import { useRootSize } from "@/hooks/useSize";
 import type { StackProps } from "./routes";
 import { useStopSheetLinks } from "./useStopSheetLinks";
 
 export function ServiceScreen({ navigation, route: { params } }: StackProps<"Service">): ReactElement {
   const { serviceNo } = params;
-  const [size, onLayout] = useSize();
+  const size = useRootSize();
   const catalogue = useRequiredCatalogue();
   const nameOf = useStopNamer();
   const tracks = useTracks(serviceNo);
@@ -47,7 +47,7 @@ export function ServiceScreen({ navigation, route: { params } }: StackProps<"Ser
   };
 
   return (
-    <View style={layout.fill} onLayout={onLayout}>
+    <View style={layout.fill}>
       {size && catalogue && tracks && focus ? (
         <RouteView
           tracks={tracks}

@@ -1,5 +1,7 @@
 export const LINK_SCHEME = "tiba";
 
+const URL_PREFIX = new RegExp(`^(${LINK_SCHEME}://|https?://[^/]*)`);
+
 const PAGES = ["map", "search", "settings", "pro", "widgets"] as const;
 
 export type Link =
@@ -24,6 +26,11 @@ export function parseLink(path: string): Link {
 
   const stopCode = new URLSearchParams(query).get("stop") ?? "";
   return { to: "service", serviceNo: name, ...(NAME.test(stopCode) && { stopCode }) };
+}
+
+/** Reads an absolute URL such as "tiba://stop/09048", in which the path starts directly after the scheme. */
+export function parseLinkUrl(url: string): Link {
+  return parseLink(url.replace(URL_PREFIX, ""));
 }
 
 export function linkPath(link: Link): string {

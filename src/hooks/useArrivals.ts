@@ -1,9 +1,10 @@
+import type { QueryClient } from "@tanstack/react-query";
 import { useCallback } from "react";
 import type { Arrival } from "@/domain/arrivals/arrival";
 import { REFRESH_INTERVAL } from "@/domain/arrivals/timing";
 import type { Feed } from "@/domain/feed/feed";
 import type { ArrivalSource } from "@/services/arrivals/ArrivalSource";
-import { type ManualPoll, type Poll, useManualPolls, usePolledFeed, usePolledFeeds } from "./usePolling";
+import { type ManualPoll, type Poll, prefetchPoll, useManualPolls, usePolledFeed, usePolledFeeds } from "./usePolling";
 import { useServices } from "./useServices";
 
 /** A stop's arrivals, shared by every screen. While not `isWanted`, it gives what is held and asks for nothing. */
@@ -23,6 +24,10 @@ export function useManualArrivals(): (stopCode: string) => ManualPoll<Arrival[]>
   const { arrivals } = useServices();
   const manually = useManualPolls();
   return useCallback((stopCode) => manually(arrivalsPoll(arrivals, stopCode)), [arrivals, manually]);
+}
+
+export function prefetchArrivals(client: QueryClient, source: ArrivalSource, stopCode: string): void {
+  prefetchPoll(client, arrivalsPoll(source, stopCode));
 }
 
 function arrivalsPoll(source: ArrivalSource, stopCode: string): Poll<Arrival[]> {

@@ -1,38 +1,29 @@
-import { useLayoutEffect, useSyncExternalStore } from "react";
+import { createContext, useContext, useLayoutEffect, useSyncExternalStore } from "react";
 import { lastTurnOfMinute } from "@/domain/arrivals/timing";
 import type { Instant } from "@/domain/time";
-import { useIsScreenVisible } from "./useDevice";
 
-/** A ring moves half a point in this time, which reads as smooth. */
-const TICK = 125;
+/** Adds a tick listener, and returns the function that removes it. */
+export type SubscribeToTicks = (listener: () => void) => () => void;
 
-const listeners = new Set<() => void>();
-let timer: ReturnType<typeof setInterval> | undefined;
+/** The instants that a component counts down to. A function suits a list that depends on the current time. */
+export type Deadlines = readonly Instant[] | ((now: Instant) => readonly Instant[]);
 
-/** The app's one clock. It runs only while something visible listens. */
-function onTick(listener: () => void): () => void {
-  if (listeners.size === 0) timer = setInterval(() => listeners.forEach((tick) => tick()), TICK);
-  listeners.add(listener);
-  return () => {
-    listeners.delete(listener);
-    if (listeners.size === 0) clearInterval(timer);
-  };
+/** Provided by `ScreenClock`, so ticks stop while the screen is hidden. */
+export const ClockContext = createContext<SubscribeToTicks>(() => () => {});
+
+/** The current time. It changes, and re-renders the caller, only when the minute or a countdown's minute changes. */
+export function useNow(deadlines: Deadlines = []): Instant {
+  return useSyncExternalStore(useContext(ClockContext), () => {
+    const now = Date.now();
+    return lastTurnOfMinute(typeof deadlines === "function" ? deadlines(now) : deadlines, now);
+  });
 }
 
-function never(): () => void {
-  return () => {};
-}
-
-/** The time, renewed only when the wall clock's minute turns or the minutes to one of `deadlines` do. */
-export function useNow(deadlines: readonly Instant[] = []): Instant {
-  return useSyncExternalStore(useIsScreenVisible() ? onTick : never, () => lastTurnOfMinute(deadlines, Date.now()));
-}
-
-/** Calls `draw` now and on every tick, with no render. */
+/** Calls `draw` immediately and, while `isRunning`, on every tick. It never re-renders the caller. */
 export function useTicks(draw: (now: Instant) => void, isRunning: boolean): void {
-  const shouldTick = useIsScreenVisible() && isRunning;
+  const subscribeToTicks = useContext(ClockContext);
   useLayoutEffect(() => {
     draw(Date.now());
-    return shouldTick ? onTick(() => draw(Date.now())) : undefined;
-  }, [draw, shouldTick]);
+    return isRunning ? subscribeToTicks(() => draw(Date.now())) : undefined;
+  }, [draw, isRunning, subscribeToTicks]);
 }

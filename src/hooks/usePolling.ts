@@ -1,5 +1,12 @@
-import { type Query, useQueries, useQuery, useQueryClient, type UseQueryOptions } from "@tanstack/react-query";
-import { useCallback, useEffect, useMemo } from "react";
+import {
+  type Query,
+  type QueryClient,
+  useQueries,
+  useQuery,
+  useQueryClient,
+  type UseQueryOptions,
+} from "@tanstack/react-query";
+import { useCallback, useEffect, useMemo, useRef } from "react";
 import { type Feed, feedOf, isBackingOff, logFailure, type PollLog, timeUntilNextPoll } from "@/domain/feed/feed";
 import { failureReason } from "@/domain/feed/fetchFailure";
 import { MINUTE } from "@/domain/time";
@@ -34,6 +41,11 @@ export function usePolledFeeds<Value>(polls: readonly Poll<Value>[], isWanted: b
   return useQueries({ queries: polls.map((poll) => queryFor(poll, isPolling)), combine });
 }
 
+/** Sends a poll's first request before any component has subscribed to it. */
+export function prefetchPoll<Value>(client: QueryClient, poll: Poll<Value>): void {
+  void client.prefetchQuery(queryFor(poll, false));
+}
+
 export interface ManualPoll<Value> {
   held: () => PollLog<Value> | undefined;
   ask: () => Promise<PollLog<Value>>;
@@ -65,8 +77,10 @@ export function useRefreshOnResume(): void {
   const refresh = useRefreshFeeds();
   const isOnline = useIsOnline();
   const canPoll = useIsForeground() && isOnline;
+  const couldPoll = useRef(true);
   useEffect(() => {
-    if (canPoll) void refresh();
+    if (canPoll && !couldPoll.current) void refresh();
+    couldPoll.current = canPoll;
   }, [canPoll, refresh]);
 }
 

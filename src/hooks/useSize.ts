@@ -1,4 +1,4 @@
-import { useCallback, useState } from "react";
+import { createContext, useCallback, useContext, useState } from "react";
 import type { LayoutChangeEvent } from "react-native";
 import type { Size } from "@/domain/map/camera";
 
@@ -10,4 +10,11 @@ export function useSize(): [Size | null, (event: LayoutChangeEvent) => void] {
     if (height > 0) setSize((last) => (last?.width === width && last.height === height ? last : { width, height }));
   }, []);
   return [size, onLayout];
+}
+
+export const RootSizeContext = createContext<Size | null>(null);
+
+/** The size of the app's root view, so that a full-size screen can render without waiting for its own layout. */
+export function useRootSize(): Size | null {
+  return useContext(RootSizeContext);
 }

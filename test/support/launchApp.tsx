@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { Profiler } from "react";
 import { AppState, Linking } from "react-native";
 import { App } from "@/app/App";
 import type { LatLon } from "@/domain/geo";
@@ -62,19 +63,22 @@ export async function launchApp({ link = "/", now = MORNING, position, respond, 
     connectivity: { watch: (listener) => (listener(true), () => {}) },
   });
 
+  const onCommit = jest.fn();
   render(
-    <App
-      services={{
-        ...controlled,
-        busData,
-        map,
-        storage,
-        secrets: storage,
-        entitlements: store,
-        widgets,
-        ...options.services,
-      }}
-    />,
+    <Profiler id="app" onRender={onCommit}>
+      <App
+        services={{
+          ...controlled,
+          busData,
+          map,
+          storage,
+          secrets: storage,
+          entitlements: store,
+          widgets,
+          ...options.services,
+        }}
+      />
+    </Profiler>,
   );
   await settle();
 
@@ -86,6 +90,7 @@ export async function launchApp({ link = "/", now = MORNING, position, respond, 
     busData,
     lta,
     map,
+    onCommit,
     storage,
     store,
     widgets,

@@ -134,3 +134,23 @@ test("timings wait for neither the database, a location fix nor the store", asyn
   await tap(/^Work/);
   expect(screen.getByRole("button", { name: /^Service 14: 5 minutes/ })).toBeVisible();
 });
+
+test.each([
+  ["/", ["09041"]],
+  ["/stop/04161", ["04161"]],
+  ["/stop/abc", []],
+  ["/settings", []],
+])("launching at %s requests only the stops on that screen, once each", async (link, expectedStopCodes) => {
+  const { lta } = await launchApp({ link, favourites });
+  await wait(SECOND);
+  expect(lta.stopsAsked()).toEqual(expectedStopCodes);
+});
+
+test("a running countdown ring causes no React commits", async () => {
+  const { onCommit } = await launchApp({ favourites, respond: twoBuses });
+  await wait(3 * SECOND);
+  expect(onCommit).toHaveBeenCalled();
+  onCommit.mockClear();
+  await wait(10 * SECOND);
+  expect(onCommit).not.toHaveBeenCalled();
+});

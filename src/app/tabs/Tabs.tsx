@@ -2,7 +2,8 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { type ReactElement, type ReactNode, useMemo } from "react";
 import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
 import type { TabParams } from "../routes";
-import { withScreenBoundary } from "../ScreenBoundary";
+import { ScreenLayout } from "../ScreenLayout";
+import { ThemeProvider } from "../ThemeProvider";
 import { GlanceScreen } from "./GlanceScreen";
 import { MapScreen } from "./MapScreen";
 import { SearchScreen } from "./SearchScreen";
@@ -16,8 +17,16 @@ export function Tabs(): ReactElement {
     <Tab.Navigator
       backBehavior="fullHistory"
       screenOptions={{ headerShown: false }}
-      screenLayout={(props) => <AboveTabBar>{withScreenBoundary(props)}</AboveTabBar>}
-      tabBar={(props) => <TabBar {...props} />}
+      screenLayout={(props) => (
+        <AboveTabBar>
+          <ScreenLayout {...props} />
+        </AboveTabBar>
+      )}
+      tabBar={(props) => (
+        <ThemeProvider>
+          <TabBar {...props} />
+        </ThemeProvider>
+      )}
     >
       <Tab.Screen name="Glance" getComponent={() => GlanceScreen} />
       <Tab.Screen name="Map" getComponent={() => MapScreen} />

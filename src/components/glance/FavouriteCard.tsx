@@ -1,8 +1,11 @@
-import { memo, type ReactElement } from "react";
+import { memo, type ReactElement, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
+import type { Arrival } from "@/domain/arrivals/arrival";
 import { cardContent, isStopRemoved, speakPlace } from "@/domain/favourites/cardContent";
+import { getCardDeadlines } from "@/domain/favourites/cardDeadlines";
 import type { Favourite } from "@/domain/favourites/favourite";
-import { arrivalsFor, leaveBy } from "@/domain/favourites/firstBuses";
+import { getFavouriteArrivals } from "@/domain/favourites/firstBuses";
+import type { Feed } from "@/domain/feed/feed";
 import { formatDistance } from "@/domain/geo";
 import { joinParts, unbroken } from "@/domain/text";
 import { useArrivals } from "@/hooks/useArrivals";
@@ -33,18 +36,30 @@ interface FavouriteCardProps extends CardLinks {
   isInView: boolean;
 }
 
-export const FavouriteCard = memo(function FavouriteCard(props: FavouriteCardProps): ReactElement {
-  const { favourite, isInView, onOpenStop, onEdit } = props;
+interface CardViewProps extends CardLinks {
+  favourite: Favourite;
+  feed: Feed<Arrival[]>;
+  isRemoved: boolean;
+}
+
+/** Owns the polling, which restarts on every focus change, so that `CardView` renders only when its data changes. */
+export const FavouriteCard = memo(function FavouriteCard({ isInView, ...props }: FavouriteCardProps): ReactElement {
+  const { stopCode } = props.favourite;
+  const isRemoved = isStopRemoved(stopCode, useCatalogue());
+  const feed = useArrivals(stopCode, isInView && !isRemoved);
+  return <CardView {...props} feed={feed} isRemoved={isRemoved} />;
+});
+
+const CardView = memo(function CardView(props: CardViewProps): ReactElement {
+  const { favourite, feed, isRemoved, onOpenStop, onEdit } = props;
   const { label, stopCode, stopName, stopPosition, serviceNos } = favourite;
   const surfaces = useSurfaces();
   const isNarrow = useIsNarrow();
-  const isRemoved = isStopRemoved(stopCode, useCatalogue());
-  const feed = useArrivals(stopCode, isInView && !isRemoved);
   const calls = useCallsAt(stopCode);
   const metres = useMetresTo(stopPosition);
 
-  const arrivals = arrivalsFor(favourite, feed.answer?.value ?? []);
-  const wording = useWording(arrivals.flatMap((bus) => [bus.estimatedAt, leaveBy(bus, metres ?? 0)]));
+  const arrivals = useMemo(() => getFavouriteArrivals(favourite, feed.answer?.value ?? []), [favourite, feed.answer]);
+  const wording = useWording((now) => getCardDeadlines(arrivals, metres, now));
   const content = cardContent({ favourite, feed, arrivals, calls, metres }, wording);
   const edit = (): void => onEdit(favourite);
   const leaveChip = !isRemoved && content.leave !== null && <AccentChip icon="walk" label={content.leave} />;

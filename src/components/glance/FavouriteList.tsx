@@ -1,15 +1,12 @@
 import { type ReactElement, useCallback, useMemo, useState } from "react";
 import { FlatList, RefreshControl, StyleSheet, type ViewToken } from "react-native";
-import { type Favourite, orderFavourites } from "@/domain/favourites/favourite";
+import { type Favourite, INITIAL_CARD_COUNT, orderFavourites } from "@/domain/favourites/favourite";
 import { useSortOrigin } from "@/hooks/useLocation";
 import { useRefreshFeeds } from "@/hooks/usePolling";
 import { MARGIN } from "@/theme/metrics";
 import { useTheme } from "@/theme/theme";
 import { SearchButton } from "../ui/SearchField";
 import { type CardLinks, FavouriteCard } from "./FavouriteCard";
-
-/** In view on the smallest phone, so they need not wait for layout to ask for timings. */
-const FIRST_CARDS = 3;
 
 /** A card that is flung past asks for nothing. */
 const VIEWABILITY = { itemVisiblePercentThreshold: 1, minimumViewTime: 120 };
@@ -25,7 +22,7 @@ export function FavouriteList({ favourites, isCovered, onSearch, ...links }: Fav
   const sortOrigin = useSortOrigin();
   const ordered = useMemo(() => orderFavourites(favourites, sortOrigin), [favourites, sortOrigin]);
 
-  const [inView, setInView] = useState({ first: 0, last: FIRST_CARDS - 1 });
+  const [inView, setInView] = useState({ first: 0, last: INITIAL_CARD_COUNT - 1 });
   const noteCardsInView = useCallback(({ viewableItems }: { viewableItems: ViewToken<Favourite>[] }) => {
     const indices = viewableItems.flatMap(({ index }) => index ?? []);
     if (indices.length > 0) setInView({ first: Math.min(...indices), last: Math.max(...indices) });
@@ -60,7 +57,8 @@ export function FavouriteList({ favourites, isCovered, onSearch, ...links }: Fav
       }
       viewabilityConfig={VIEWABILITY}
       onViewableItemsChanged={noteCardsInView}
-      initialNumToRender={FIRST_CARDS + 1}
+      initialNumToRender={INITIAL_CARD_COUNT + 1}
+      maxToRenderPerBatch={INITIAL_CARD_COUNT}
       windowSize={5}
       contentContainerStyle={styles.list}
     />

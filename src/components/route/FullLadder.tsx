@@ -5,7 +5,7 @@ import type { Focus } from "@/domain/route/focus";
 import { useSize } from "@/hooks/useSize";
 import { TOUCH_TARGET } from "@/theme/metrics";
 import { layout } from "../ui/layout";
-import { deferred } from "./deferred";
+import { withDeferredRender } from "../ui/withDeferredRender";
 import { Ladder, type LadderProps } from "./Ladder";
 
 /** Buses come and go above the rows in sight, and must not shift them. */
@@ -15,7 +15,7 @@ const HOLD_POSITION = { minIndexForVisible: 0 };
 const LEAST_LEAD = 3 * TOUCH_TARGET;
 
 /** Every stop. It scrolls only when the focus moves to a stop out of sight, so a tapped row stays under the thumb. */
-export const FullLadder = deferred(function FullLadder(props: LadderProps): ReactElement {
+export const FullLadder = withDeferredRender(function FullLadder(props: LadderProps): ReactElement {
   const { focus } = props;
   const { bottom } = useSafeAreaInsets();
   const [size, onLayout] = useSize();

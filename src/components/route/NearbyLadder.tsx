@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { countOf } from "@/domain/text";
 import { Button } from "../ui/Button";
-import { deferred } from "./deferred";
+import { withDeferredRender } from "../ui/withDeferredRender";
 import { Ladder, type LadderProps } from "./Ladder";
 
 const STOPS_SHOWN = 4;
@@ -12,7 +12,10 @@ interface NearbyLadderProps extends LadderProps {
 }
 
 /** The stops either side of the focus, for the panel at rest. */
-export const NearbyLadder = deferred(function NearbyLadder({ onShowAll, ...ladder }: NearbyLadderProps): ReactElement {
+export const NearbyLadder = withDeferredRender(function NearbyLadder({
+  onShowAll,
+  ...ladder
+}: NearbyLadderProps): ReactElement {
   const { track, call } = ladder.focus;
   const first = Math.max(0, Math.min(call.sequence - 1 - STOPS_BEFORE_FOCUS, track.calls.length - STOPS_SHOWN));
   return (

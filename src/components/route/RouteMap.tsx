@@ -10,7 +10,7 @@ import { useRiderLocation } from "@/hooks/useLocation";
 import { useTheme } from "@/theme/theme";
 import { BaseMap } from "../map/BaseMap";
 import { riderMarker } from "../map/riderMarker";
-import { deferred } from "./deferred";
+import { withDeferredRender } from "../ui/withDeferredRender";
 import { focusMarker } from "./lineMarkers";
 import { useBusMarkers, useLineMarkers } from "./useRouteMarkers";
 
@@ -31,7 +31,7 @@ interface RouteMapProps {
 }
 
 /** The only part of the screen that renders while buses glide. */
-export const RouteMap = deferred(function RouteMap(props: RouteMapProps): ReactElement {
+export const RouteMap = withDeferredRender(function RouteMap(props: RouteMapProps): ReactElement {
   const { focus, live, padding, viewport, incidentMarkers, onViewportChange, onFocus, onOpenStop } = props;
   const { mapRef, initialCamera, setFraming, onTouch } = props.camera;
   const { track } = focus;

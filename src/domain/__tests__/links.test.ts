@@ -1,5 +1,5 @@
 import * as fc from "fast-check";
-import { linkPath, linkUrl, parseLink } from "../links";
+import { linkPath, linkUrl, parseLink, parseLinkUrl } from "../links";
 
 test.each([
   ["", { to: "glance" }],
@@ -34,4 +34,13 @@ test("any text gives a link that survives being written and read again", () => {
     }),
     { seed: 1, numRuns: 1000 },
   );
+});
+
+test.each([
+  ["", { to: "glance" }],
+  ["tiba://", { to: "glance" }],
+  ["tiba://stop/09048", { to: "stop", stopCode: "09048" }],
+  ["http://localhost:8081/stop/09048", { to: "stop", stopCode: "09048" }],
+])("parses the URL %j", (url, expectedLink) => {
+  expect(parseLinkUrl(url)).toEqual(expectedLink);
 });

@@ -17,10 +17,15 @@ export function lastTurnOfMinute(deadlines: readonly Instant[], now: Instant): I
   return Math.max(...turns.map((turn) => turn + Math.floor((now - turn) / MINUTE) * MINUTE));
 }
 
+/** True once the arrival was due more than one minute before `now`. */
+export function isExpired(arrival: Arrival, now: Instant): boolean {
+  return minutesUntil(arrival, now) < -1;
+}
+
 /** Soonest first, ties to the lower service number, less any that were due over a minute ago. */
 export function nextArrivals(arrivals: readonly Arrival[], now: Instant): Arrival[] {
   return arrivals
-    .filter((arrival) => minutesUntil(arrival, now) >= -1)
+    .filter((arrival) => !isExpired(arrival, now))
     .sort((left, right) => left.estimatedAt - right.estimatedAt || compareServiceNos(left.serviceNo, right.serviceNo));
 }
 

@@ -3,6 +3,9 @@ import { type LatLon, metresBetween } from "../geo";
 import type { Direction } from "../network";
 
 export const MOST_FAVOURITES = 200;
+
+/** The number of cards visible on the smallest phone. Their arrivals are requested before the first layout. */
+export const INITIAL_CARD_COUNT = 3;
 export const LONGEST_LABEL = 40;
 
 const RESORT_METRES = 100;

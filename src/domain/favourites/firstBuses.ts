@@ -1,20 +1,22 @@
 import type { Arrival } from "../arrivals/arrival";
 import { queuesOf, runsAlong, takesPassengers } from "../arrivals/direction";
-import { isSameService } from "../serviceNumber";
+import { isSameService, serviceKey } from "../serviceNumber";
 import { type Instant, MINUTE } from "../time";
 import type { Favourite } from "./favourite";
 
 const WALK = { nearestMetres: 50, furthestMetres: 1000, detour: 1.3, metresPerMinute: 75, spareMinutes: 1 };
 
-/** Of a stop's arrivals, those of the favourite's services and directions. */
-export function arrivalsFor(favourite: Favourite, arrivals: readonly Arrival[]): Arrival[] {
+/** Filters a stop's `arrivals` to the favourite's services and directions, in ascending order of `estimatedAt`. */
+export function getFavouriteArrivals(favourite: Favourite, arrivals: readonly Arrival[]): Arrival[] {
+  const serviceKeys = new Set(favourite.serviceNos.map(serviceKey));
   return queuesOf(arrivals.filter(takesPassengers))
     .filter((queue) => {
       const [{ serviceNo }] = queue;
       const chosen = favourite.directions.find((direction) => isSameService(direction.serviceNo, serviceNo));
-      return chosen ? runsAlong(queue, chosen) : favourite.serviceNos.some((other) => isSameService(other, serviceNo));
+      return chosen ? runsAlong(queue, chosen) : serviceKeys.has(serviceKey(serviceNo));
     })
-    .flat();
+    .flat()
+    .sort((left, right) => left.estimatedAt - right.estimatedAt);
 }
 
 export interface LeaveAdvice {

@@ -6,7 +6,7 @@ import { nextArrivals } from "../arrivals/timing";
 import type { WordingContext } from "../arrivals/wording";
 import { cardContent, speakPlace } from "../favourites/cardContent";
 import type { Favourite } from "../favourites/favourite";
-import { arrivalsFor } from "../favourites/firstBuses";
+import { getFavouriteArrivals } from "../favourites/firstBuses";
 import type { Feed } from "../feed/feed";
 import type { Service } from "../network";
 import { isSameService } from "../serviceNumber";
@@ -49,7 +49,7 @@ export function favouriteRow(favourite: Favourite, facts: RowFacts): FavouriteRo
     const note = STOP_REMOVED.title;
     return { ...place, buses: [], note, spokenLabel: `${speakPlace(favourite, null)}. ${note}` };
   }
-  const arrivals = nextArrivals(arrivalsFor(favourite, feed.answer?.value ?? []), now).slice(0, 1);
+  const arrivals = nextArrivals(getFavouriteArrivals(favourite, feed.answer?.value ?? []), now).slice(0, 1);
   const card = cardContent({ favourite, feed, arrivals, calls: stop.calls, metres: null }, wordingFor(facts));
   const buses = card.buses.map((bus) => widgetBus(bus, brief));
   return { ...place, buses, note: noteFor(card.absence), spokenLabel: card.spokenLabel };
