@@ -5,6 +5,8 @@ export const SCHEMA_VERSION = 1;
 
 /** The columns of the first four tables are in the order of the dataset's rows. */
 export const SCHEMA = `
+  -- The database is copied and its catalogue is read whole, so large pages save file operations.
+  PRAGMA page_size = 32768;
   PRAGMA user_version = ${SCHEMA_VERSION};
 
   CREATE TABLE stops (
