@@ -1,3 +1,4 @@
+import { FetchFailure } from "@/domain/feed/fetchFailure";
 import { createArrivalSource } from "@/services/arrivals/dataMallArrivals";
 import type { Connectivity } from "@/services/connectivity/Connectivity";
 import { createDataMall, type DataMall, type DataMallConfig } from "@/services/datamall/dataMall";
@@ -70,7 +71,8 @@ function failToConnect(): Promise<never> {
 function controlledDataMall({ controls, serverUrl, fetch, liveDataMall }: Surroundings): DataMall {
   return {
     get(path, query) {
-      const { api } = controls.get();
+      const { api, network } = controls.get();
+      if (network === "offline") return Promise.reject(new FetchFailure("unreachable"));
       const standIn = createDataMall({ ...standInAccess(serverUrl, api), fetch });
       return (api === "normal" && liveDataMall ? liveDataMall : standIn).get(path, query);
     },

@@ -35,11 +35,14 @@ export function riderOn(page: Page) {
 
 /** Every test also checks that the console stayed clean. */
 export const test = base.extend<{ tiba: ReturnType<typeof riderOn> }>({
-  async tiba({ page }, provide) {
-    const rider = riderOn(page);
-    await provide(rider);
-    expect(rider.complaints).toEqual([]);
-  },
+  tiba: [
+    async ({ page }, provide) => {
+      const rider = riderOn(page);
+      await provide(rider);
+      expect(rider.complaints).toEqual([]);
+    },
+    { auto: true },
+  ],
 });
 
 export { expect };

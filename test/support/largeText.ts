@@ -14,3 +14,17 @@ export async function enlargeText(page: Page) {
     document.head.append(Object.assign(document.createElement("style"), { textContent: doubled.join("\n") }));
   });
 }
+
+/** Returns each text that extends past a side of the viewport, outside the map and horizontal scroll views. */
+export function findClippedText(page: Page) {
+  return page.locator("main [dir=auto]:not(.leaflet-container *)").evaluateAll((elements) => {
+    const scrollsHorizontally = (element: Element | null) =>
+      element !== null &&
+      (getComputedStyle(element).overflowX === "auto" || scrollsHorizontally(element.parentElement));
+    const isClipped = (element: Element) => {
+      const { left, right } = element.getBoundingClientRect();
+      return (left < 0 || right > innerWidth) && !scrollsHorizontally(element);
+    };
+    return elements.filter(isClipped).map((element) => element.textContent);
+  });
+}

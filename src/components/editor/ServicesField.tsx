@@ -48,12 +48,14 @@ export function ServicesField({ rows, chosenKeys, error, onChange }: ServicesFie
               }
               style={[layout.row, styles.row]}
             >
-              <View style={styles.number}>
-                <ServiceNumber service={row} />
+              <View style={[layout.wrappingRow, layout.fill]}>
+                <View style={styles.number}>
+                  <ServiceNumber service={row} />
+                </View>
+                <Text variant="label" weight="regular" colour="muted" style={styles.destination}>
+                  {row.loopVia ? destinationOf(row, nameOf) : `to ${destinationOf(row, nameOf)}`}
+                </Text>
               </View>
-              <Text variant="label" weight="regular" colour="muted" style={layout.fill}>
-                {row.loopVia ? destinationOf(row, nameOf) : `to ${destinationOf(row, nameOf)}`}
-              </Text>
               <Icon
                 name={isChosen ? "checkmark-circle" : "ellipse-outline"}
                 size={24}
@@ -72,4 +74,5 @@ const styles = StyleSheet.create({
   heading: { justifyContent: "space-between", marginVertical: -8 },
   row: { minHeight: 50, paddingVertical: 6 },
   number: { minWidth: 64 },
+  destination: { flexGrow: 1, flexBasis: 140 },
 });

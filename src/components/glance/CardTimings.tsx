@@ -36,7 +36,9 @@ export function CardTimings({ serviceNos, content, feed, wording, aside }: CardT
         ))}
         {later.length === 0 && (
           <Text variant="caption" colour="muted" numberOfLines={first ? undefined : 1} style={layout.shrink}>
-            {first ? "No later bus reported" : joinParts(serviceNos)}
+            {first
+              ? "No later bus reported"
+              : `${serviceNos.length === 1 ? "Service" : "Services"} ${serviceNos.join(", ")}`}
           </Text>
         )}
         <View style={styles.aside}>{aside}</View>

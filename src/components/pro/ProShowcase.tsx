@@ -22,7 +22,7 @@ export function ProShowcase(): ReactElement {
 function Stage({ accent, onAccentChange }: { accent: Accent; onAccentChange: (accent: Accent) => void }): ReactElement {
   return (
     <View style={useStyles().stage}>
-      <Feature icon="moon" title="Dark mode" detail="Always, or whenever your phone is" />
+      <Feature icon="moon" title="Dark mode" detail="Always on, or with your phone" />
       <ThemePreview />
       <Feature icon="color-palette" title="Eight accent colours" detail="Tap one to try it" />
       <AccentPicker value={accent} onChange={onAccentChange} />

@@ -80,6 +80,6 @@ const styles = StyleSheet.create({
     maxWidth: "100%",
     marginLeft: "auto",
   },
-  column: { alignItems: "flex-end", gap: 2, minWidth: 58, minHeight: HEIGHT },
+  column: { alignItems: "flex-end", gap: 2, minWidth: 58, minHeight: HEIGHT, paddingLeft: 4 },
   absence: { alignItems: "flex-end", gap: 4, minHeight: HEIGHT, paddingTop: 2, marginLeft: "auto" },
 });

@@ -17,14 +17,17 @@ export function WidgetView({ part, onTap }: WidgetViewProps): ReactElement {
   if (part.type === "text") {
     const font = { fontSize: part.size, fontFamily: FONTS[part.weight], color: part.colour };
     return (
-      <Text aria-hidden numberOfLines={1} allowFontScaling={false} style={[styles.ink, font]}>
-        {part.text}
-      </Text>
+      // Android applies pointerEvents only to a View, so a bare Text would intercept the tap.
+      <View aria-hidden style={styles.nonInteractive}>
+        <Text numberOfLines={1} allowFontScaling={false} style={font}>
+          {part.text}
+        </Text>
+      </View>
     );
   }
   if (part.type === "glyph") {
     return (
-      <View aria-hidden style={styles.ink}>
+      <View aria-hidden style={styles.nonInteractive}>
         <SvgXml xml={part.svg} width={part.width} height={part.height} />
       </View>
     );
@@ -51,6 +54,6 @@ export function WidgetView({ part, onTap }: WidgetViewProps): ReactElement {
 
 const useStyles = themedStyles(({ colours }) => ({
   box: { pointerEvents: "box-none" },
-  ink: { pointerEvents: "none" },
+  nonInteractive: { maxWidth: "100%", pointerEvents: "none" },
   pressed: { backgroundColor: colours.field },
 }));
