@@ -9,6 +9,7 @@ launch(async (settings) => {
   const [source] = await Promise.all([prepareSource(), metro.warmed]);
   const server = await startStandInServer({ ...settings, source, frontEnd: metroFrontEnd(metro.url) });
   announce(server);
+  void server.warmUpTileWorkers();
   await metro.ended;
   await server.close();
 });

@@ -5,6 +5,8 @@ import { announce, launch, prepareSource } from "./launch";
 
 launch(async (settings) => {
   console.log("Making the optimised build. The first time takes about a minute.");
-  const [folder, source] = await Promise.all([exportWebBuild("preview"), prepareSource()]);
-  announce(await startStandInServer({ ...settings, source, frontEnd: exportedFrontEnd(folder) }));
+  const [outputDirectory, source] = await Promise.all([exportWebBuild("preview"), prepareSource()]);
+  const server = await startStandInServer({ ...settings, source, frontEnd: exportedFrontEnd(outputDirectory) });
+  announce(server);
+  await server.warmUpTileWorkers();
 });

@@ -5,6 +5,7 @@ import express from "express";
 import type { BuiltDataset } from "../../tools/dataset/builtDataset";
 import { oldestAndNewest } from "../../tools/dataset/builtDataset";
 import type { SourceFolder } from "../../tools/source/sourceFolder";
+import { openTileSet, type TileSet } from "../../tools/tiles/tileSet";
 import { createMemoryBusData } from "../database/memoryBusData";
 import { apiRoutes } from "./apiRoutes";
 import { datasetRoutes } from "./datasetRoutes";
@@ -29,6 +30,7 @@ export interface StandInOptions {
 
 export interface StandInServer extends Listening {
   config: PreviewConfig;
+  warmUpTileWorkers: TileSet["warmUpWorkers"];
 }
 
 /** Any page may read these. The front end is not among them, since Metro serves the project's files. */
@@ -42,6 +44,7 @@ export async function startStandInServer(options: StandInOptions): Promise<Stand
   const config = { isSample: source.isSample, isLive: upstream !== undefined, bundled: bundled.version };
 
   const feed = feedForBothDates(await simulate(bundled), await simulate(update));
+  const tileSet = openTileSet(source);
 
   const app = express();
   const server = createServer(app);
@@ -50,10 +53,10 @@ export async function startStandInServer(options: StandInOptions): Promise<Stand
   app.use(STAND_IN_PATHS, cors());
   app.use(apiRoutes(feed));
   app.use(datasetRoutes(await readFile(bundled.databaseFile), await readFile(update.zipFile)));
-  app.use(MAP_PATH, tileRoutes(source));
+  app.use(MAP_PATH, tileRoutes(tileSet));
   if (frontEnd) app.use(frontEnd(config, server));
 
-  return { ...(await listen(server, port, host)), config };
+  return { ...(await listen(server, port, host)), config, warmUpTileWorkers: tileSet.warmUpWorkers };
 }
 
 async function simulate({ databaseFile, version }: BuiltDataset): Promise<Feed> {

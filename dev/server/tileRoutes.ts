@@ -1,15 +1,14 @@
 import { type Request, Router } from "express";
 import * as z from "zod";
 import { MAP_STYLES, type MapStyle } from "@/domain/map/mapStyle";
-import { memoise, memoiseAsync } from "@/domain/map/memoise";
+import { memoiseAsync } from "@/domain/map/memoise";
 import { MAX_TILE_ZOOM, MIN_TILE_ZOOM } from "@/domain/map/tile";
-import type { SourceFolder } from "../../tools/source/sourceFolder";
 import { buildHeader, buildPack } from "../../tools/tiles/buildPack";
 import { packCoverage } from "../../tools/tiles/coverage";
 import { EMPTY_PACK, encodePack } from "../../tools/tiles/encodePack";
 import { hasMap } from "../../tools/tiles/hasMap";
 import { imageType } from "../../tools/tiles/tileMaker";
-import { openTileSet } from "../../tools/tiles/tileSet";
+import type { TileSet } from "../../tools/tiles/tileSet";
 
 const wholeNumber = z
   .string()
@@ -20,14 +19,12 @@ const addressSchema = z
   .refine((tile) => tile.z >= MIN_TILE_ZOOM && tile.z <= MAX_TILE_ZOOM && Math.max(tile.x, tile.y) < 2 ** tile.z);
 
 /** Each style's tiles, overview pack and that pack's header. Nothing is read or drawn until it is asked for. */
-export function tileRoutes(source: SourceFolder): Router {
-  const tilesOf = memoise(openTileSet);
+export function tileRoutes(tileSet: TileSet): Router {
+  const { source } = tileSet;
   const coverage = packCoverage([], "overview");
   const packs = {
-    "header.pack": memoiseAsync(async (style: MapStyle) =>
-      encodePack(await buildHeader(tilesOf(source), style, coverage), []),
-    ),
-    "overview.pack": memoiseAsync((style: MapStyle) => buildPack(tilesOf(source), style, coverage)),
+    "header.pack": memoiseAsync(async (style: MapStyle) => encodePack(await buildHeader(tileSet, style, coverage), [])),
+    "overview.pack": memoiseAsync((style: MapStyle) => buildPack(tileSet, style, coverage)),
   };
 
   const router = Router();
@@ -45,7 +42,7 @@ export function tileRoutes(source: SourceFolder): Router {
       response.sendStatus(404);
       return;
     }
-    const image = await tilesOf(source).tile(style, address);
+    const image = await tileSet.tile(style, address);
     response.type(imageType(style)).send(Buffer.from(image));
   });
   return router;

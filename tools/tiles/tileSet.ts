@@ -3,8 +3,9 @@ import { existsSync } from "node:fs";
 import { mkdir, readFile, rename, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { Piscina } from "piscina";
+import { CITY_CENTRE } from "@/domain/geo";
 import type { MapStyle } from "@/domain/map/mapStyle";
-import { type TileAddress, tilePath } from "@/domain/map/tile";
+import { MAX_TILE_ZOOM, type TileAddress, tileAt, tilePath } from "@/domain/map/tile";
 import { contentHash } from "../cache";
 import { CACHE_DIR } from "../paths";
 import type { SourceFolder } from "../source/sourceFolder";
@@ -17,11 +18,13 @@ export interface TileSet {
   /** Changes with the source's map and with the code that draws it. */
   version: string;
   tile: (style: MapStyle, address: TileAddress) => Promise<Uint8Array>;
+  /** Starts every worker and loads its layers, which would otherwise delay the first uncached tile by seconds. */
+  warmUpWorkers: () => Promise<void>;
 }
 
 /** Each holds its own copy of the layers, about 700 MB for the real ones. */
 export const WORKERS = 2;
-const IDLE_WORKER_MS = 300_000;
+const IDLE_WORKER_MS = 30 * 60_000;
 
 export function openTileSet(source: SourceFolder): TileSet {
   const version = contentHash([path.join(source.path, "map"), path.join(source.path, ROUTE_LINES_FILE), __dirname]);
@@ -49,5 +52,11 @@ export function openTileSet(source: SourceFolder): TileSet {
     return image;
   };
 
-  return { source, version, tile };
+  const warmUpWorkers = async (): Promise<void> => {
+    const task: TileTask = { style: "default", address: tileAt(CITY_CENTRE, MAX_TILE_ZOOM) };
+    // A source that cannot be rendered reports its error when a tile is requested.
+    await Promise.allSettled(Array.from({ length: WORKERS }, () => pool.run(task)));
+  };
+
+  return { source, version, tile, warmUpWorkers };
 }

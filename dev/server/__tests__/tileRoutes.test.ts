@@ -3,6 +3,7 @@ import express from "express";
 import { CITY_CENTRE } from "@/domain/geo";
 import { tileAt } from "@/domain/map/tile";
 import { tinyIsland } from "../../../test/support/tinyIsland";
+import { openTileSet } from "../../../tools/tiles/tileSet";
 import { createTileStore } from "../../map/tileStore";
 import { listen } from "../listen";
 import { MAP_PATH } from "../protocol";
@@ -13,7 +14,7 @@ const source = tinyIsland();
 let server;
 
 beforeAll(async () => {
-  server = await listen(createServer(express().use(MAP_PATH, tileRoutes(source))), 0);
+  server = await listen(createServer(express().use(MAP_PATH, tileRoutes(openTileSet(source)))), 0);
 });
 afterAll(() => server.close());
 afterEach(() => jest.restoreAllMocks());
