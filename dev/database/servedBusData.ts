@@ -19,11 +19,6 @@ export function createServedBusData(served: ServedDatabase): BusData {
   return createSqliteBusData(createServedDatabaseFile(served), served.version);
 }
 
-/** The next launch starts again from the served database. */
-export function resetStoredBusData(): Promise<void> {
-  return AsyncStorage.removeItem(STARTED_FROM_KEY);
-}
-
 export function createServedDatabaseFile({ databaseUrl, version }: ServedDatabase): DatabaseFile {
   const file = createExpoDatabaseFile(() => fetchDatabase(databaseUrl));
   return {

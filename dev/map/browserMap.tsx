@@ -1,8 +1,7 @@
-import type { ReactNode } from "react";
+import { lazy, type ReactNode } from "react";
 import { CITY_CENTRE } from "@/domain/geo";
 import { MAP_STYLES } from "@/domain/map/mapStyle";
 import { type TileAddress, tileAt } from "@/domain/map/tile";
-import { lazySurface } from "@/services/map/lazySurface";
 import type { MapService, MapSurfaceProps } from "@/services/map/MapService";
 import { packDetails } from "@/services/map/packDetails";
 import { createTileStore } from "./tileStore";
@@ -26,7 +25,7 @@ export function createBrowserMap(serverUrl: string): BrowserMap {
   };
 
   return {
-    Surface: lazySurface(loadSurface),
+    Surface: lazy(loadSurface),
     ...packDetails(store.header),
     preload: async () => {
       await loadSurface();

@@ -1,9 +1,10 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import * as sqlite from "expo-sqlite";
 import initSqlJs, { type Database } from "sql.js";
 import { newerDataset, olderDataset } from "@/domain/dataset/__tests__/fixtures";
 import { makeRelease, type Release } from "@/services/busData/__tests__/phone";
 import { connectToSqlJs } from "../../../tools/dataset/sqlJsConnection";
-import { createServedBusData, resetStoredBusData } from "../servedBusData";
+import { createServedBusData } from "../servedBusData";
 
 jest.mock("expo-sqlite", () => ({ __esModule: true }));
 
@@ -41,7 +42,7 @@ const installedOnLaunch = async (served: Release) => (await launch(served).getVe
 
 beforeEach(async () => {
   release = await makeRelease(olderDataset());
-  await Promise.all([fakeNativeSqlite(), resetStoredBusData()]);
+  await Promise.all([fakeNativeSqlite(), AsyncStorage.clear()]);
 });
 
 it("keeps an update from one launch to the next, until it is reset", async () => {
@@ -49,7 +50,7 @@ it("keeps an update from one launch to the next, until it is reset", async () =>
   expect(await installedOnLaunch(release)).toMatchObject({ source: "downloaded" });
   expect(fetch).not.toHaveBeenCalled();
 
-  await resetStoredBusData();
+  await AsyncStorage.clear();
   expect(await installedOnLaunch(release)).toEqual(release.version);
 });
 

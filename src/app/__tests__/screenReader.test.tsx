@@ -1,10 +1,9 @@
 import { screen } from "@testing-library/react-native";
 import { AccessibilityInfo } from "react-native";
+import { MINUTE } from "@/domain/time";
 import { SAMPLE_STOPS, THREE_SERVICES } from "../../../dev/sample/landmarks";
-import { reply } from "../../../test/support/fakeLta";
 import { launchApp, tap } from "../../../test/support/launchApp";
-import { aFavourite } from "../../../test/support/records";
-import { wireBus, wireService } from "../../../test/support/wire";
+import { aFavourite, anArrival, fixedArrivals, MORNING } from "../../../test/support/records";
 
 const announce = jest.mocked(AccessibilityInfo.announceForAccessibility);
 
@@ -13,7 +12,7 @@ beforeEach(() => announce.mockClear());
 test("a favourite reads as one label with service, destination, minutes and crowding in full words", async () => {
   await launchApp({
     favourites: [aFavourite()],
-    respond: async () => reply({ Services: [wireService("14", wireBus(4.5, { Load: "LSD", Type: "DD" }))] }),
+    services: { arrivals: fixedArrivals([anArrival({ estimatedAt: MORNING + 4.5 * MINUTE, load: "limited" })]) },
   });
   expect(screen.getByRole("button", { name: /^Work/ })).toHaveAccessibleName(
     "Work, Orchard Stn, stop 09041. Service 14 to Bedok Int: 4 minutes, double deck, limited standing room",

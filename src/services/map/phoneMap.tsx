@@ -1,7 +1,6 @@
-import type { ReactNode } from "react";
+import { lazy, type ReactNode } from "react";
 import type { PackAssets } from "../tiles/packAssets";
 import { createTileLibrary } from "../tiles/tileLibrary";
-import { lazySurface } from "./lazySurface";
 import type { MapService, MapSurfaceProps } from "./MapService";
 import { packDetails } from "./packDetails";
 
@@ -13,7 +12,7 @@ interface PhoneMapOptions {
 
 export function createPhoneMap({ hasGoogleKey, packs }: PhoneMapOptions): MapService {
   const library = createTileLibrary(packs);
-  const Surface = lazySurface(async () => {
+  const Surface = lazy(async () => {
     const { PhoneSurface } = await import("./PhoneSurface");
     return {
       default: (props: MapSurfaceProps): ReactNode => (
