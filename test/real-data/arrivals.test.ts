@@ -4,7 +4,7 @@ import { buildBoard } from "@/domain/arrivals/board";
 import { rowContent } from "@/domain/arrivals/rowContent";
 import { isStopRemoved } from "@/domain/favourites/cardContent";
 import { draftFields } from "@/domain/favourites/draft";
-import { arrivalsFor } from "@/domain/favourites/firstBuses";
+import { getFavouriteArrivals } from "@/domain/favourites/firstBuses";
 import { parseArrivals } from "@/services/arrivals/parseArrivals";
 import { openBusData } from "../support/busData";
 import { aFavourite, singapore } from "../support/records";
@@ -58,7 +58,10 @@ describeWithRecordings("LTA's real answers", () => {
       .filter((row) => row.serviceNo === "136" && row.destinationCode === "65009")
       .map((row) => row.key);
     const favourite = aFavourite(draftFields({ label: "Home", rowKeys }, rows));
-    expect(arrivalsFor(favourite, parse(answer)).map((bus) => bus.destinationCode)).toEqual(["65009", "65009"]);
+    expect(getFavouriteArrivals(favourite, parse(answer)).map((bus) => bus.destinationCode)).toEqual([
+      "65009",
+      "65009",
+    ]);
   });
 
   test.each([
