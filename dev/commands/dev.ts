@@ -6,8 +6,9 @@ import { startMetro } from "./metro";
 launch(async (settings) => {
   console.log("Bundling the app. The first time takes about a minute.");
   const metro = await startMetro();
-  const [source] = await Promise.all([prepareSource(), metro.warmed]);
-  const server = await startStandInServer({ ...settings, source, frontEnd: metroFrontEnd(metro.url) });
+  const frontEnd = metroFrontEnd(metro.url);
+  const serverPromise = prepareSource().then((source) => startStandInServer({ ...settings, source, frontEnd }));
+  const [server] = await Promise.all([serverPromise, metro.warmed]);
   announce(server);
   void server.warmUpTileWorkers();
   await metro.ended;

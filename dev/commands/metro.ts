@@ -1,3 +1,4 @@
+import { availableParallelism } from "node:os";
 import { setTimeout as sleep } from "node:timers/promises";
 import getPort from "get-port";
 import { fetchMetroPage } from "../server/frontEnds";
@@ -12,12 +13,15 @@ export interface Metro {
 }
 
 const POLL_MILLISECONDS = 200;
+const MAX_WORKER_COUNT = 8;
 
 /** Starts Metro on a private port. Only its errors are shown, since it would print that port as the app's address. */
 export async function startMetro(): Promise<Metro> {
   const port = await getPort({ host: LOOPBACK });
   const url = `http://${LOOPBACK}:${port}`;
-  const ended = runExpo(["start", "--web", "--localhost", "--port", String(port)], {
+  // Metro's default leaves one core idle, which doubles the first bundle's transform time on two cores.
+  const workerCount = Math.min(availableParallelism(), MAX_WORKER_COUNT);
+  const ended = runExpo(["start", "--web", "--localhost", `--port=${port}`, `--max-workers=${workerCount}`], {
     stdio: ["ignore", "ignore", "inherit"],
   });
   return { url, ended, warmed: Promise.race([warm(url), ended]) };

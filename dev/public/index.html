@@ -4,6 +4,7 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>%WEB_TITLE%</title>
+    <link rel="stylesheet" href="/leaflet/leaflet.css" />
     <style>
       html,
       body,

@@ -1,7 +1,8 @@
 import { readFile } from "node:fs/promises";
 import { createServer } from "node:http";
+import path from "node:path";
 import cors from "cors";
-import express from "express";
+import express, { static as serveStatic } from "express";
 import type { BuiltDataset } from "../../tools/dataset/builtDataset";
 import { oldestAndNewest } from "../../tools/dataset/builtDataset";
 import type { SourceFolder } from "../../tools/source/sourceFolder";
@@ -54,6 +55,8 @@ export async function startStandInServer(options: StandInOptions): Promise<Stand
   app.use(apiRoutes(feed));
   app.use(datasetRoutes(await readFile(bundled.databaseFile), await readFile(update.zipFile)));
   app.use(MAP_PATH, tileRoutes(tileSet));
+  // Metro cannot bundle the images that Leaflet's style sheet references, so index.html links to it here.
+  app.use("/leaflet", serveStatic(path.dirname(require.resolve("leaflet")), { maxAge: "1d" }));
   if (frontEnd) app.use(frontEnd(config, server));
 
   return { ...(await listen(server, port, host)), config, warmUpTileWorkers: tileSet.warmUpWorkers };
