@@ -1,3 +1,4 @@
+import { createCanvas } from "@napi-rs/canvas";
 import { memoise, memoiseAsync } from "@/domain/map/memoise";
 import { DRAWN_TILE_PIXELS } from "@/domain/map/tile";
 import type { SourceFolder } from "../../source/sourceFolder";
@@ -33,11 +34,13 @@ export function drawnTiles(source: SourceFolder): TileMaker {
   const extent = boxAround(layers("land").all.flatMap(({ paths }) => paths));
   const labelsAt = memoise((zoom: number) => layOutLabels(layers, zoom));
   const imageryOf = memoiseAsync(loadImagery);
+  // Shared by every tile: the native memory of a canvas per tile triggers frequent full garbage collections.
+  const context = createCanvas(DRAWN_TILE_PIXELS, DRAWN_TILE_PIXELS).getContext("2d");
 
   return async (style, address) => {
     const imagery = style === "satellite" ? await imageryOf(source) : null;
     const opacity = imagery ? OPACITY_OVER_IMAGERY : 1;
-    const sheet = createSheet(address, PALETTES[style], layers);
+    const sheet = createSheet(context, address, PALETTES[style], layers);
 
     drawLand(sheet, extent);
     if (imagery) onLand(sheet, 1, () => drawImagery(sheet, imagery, "land"));

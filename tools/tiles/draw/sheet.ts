@@ -1,4 +1,4 @@
-import { createCanvas, type SKRSContext2D } from "@napi-rs/canvas";
+import type { SKRSContext2D } from "@napi-rs/canvas";
 import { type Point, TILE_POINTS } from "@/domain/map/mercator";
 import { DRAWN_TILE_PIXELS, MIN_TILE_ZOOM, type TileAddress } from "@/domain/map/tile";
 import type { Box } from "../geometry";
@@ -26,8 +26,9 @@ const BLEED = 14;
 /** Closer vertices than this, in points, add nothing that can be seen. */
 const DETAIL = 0.4;
 
-export function createSheet({ z, x, y }: TileAddress, palette: Palette, layers: Layers): Sheet {
-  const context = createCanvas(DRAWN_TILE_PIXELS, DRAWN_TILE_PIXELS).getContext("2d");
+/** Clears `context` and scales it from pixels to points. */
+export function createSheet(context: SKRSContext2D, { z, x, y }: TileAddress, palette: Palette, layers: Layers): Sheet {
+  context.reset();
   context.scale(DRAWN_TILE_PIXELS / TILE_POINTS, DRAWN_TILE_PIXELS / TILE_POINTS);
   context.lineCap = "round";
   context.lineJoin = "round";
