@@ -1,4 +1,6 @@
+import { createCanvas } from "@napi-rs/canvas";
 import * as fc from "fast-check";
+import { DRAWN_TILE_PIXELS } from "@/domain/map/tile";
 import { PALETTES } from "../draw/palettes";
 import { createSheet } from "../draw/sheet";
 import { chooseLabels } from "../labels/chooseLabels";
@@ -31,7 +33,8 @@ test("chosen labels never overlap, and the first is always kept", () => {
 test("a label across a tile's edge is drawn just as it is in the middle of one", () => {
   const strip = (labelX, tileX, left, width) => {
     const label = nameLabel("Kenari Road", { x: labelX, y: 20 }, LETTERING, 0);
-    const sheet = createSheet({ z: 16, x: tileX, y: 0 }, PALETTES.default, () => spatialIndex([]));
+    const context = createCanvas(DRAWN_TILE_PIXELS, DRAWN_TILE_PIXELS).getContext("2d");
+    const sheet = createSheet(context, { z: 16, x: tileX, y: 0 }, PALETTES.default, () => spatialIndex([]));
     drawLabels(sheet, spatialIndex([{ box: label.boxes[0], label }]));
     return Buffer.from(sheet.context.getImageData(left, 0, width, 80).data);
   };
