@@ -1,6 +1,6 @@
 import type { Store } from "@reduxjs/toolkit";
 import { QueryClientProvider } from "@tanstack/react-query";
-import { type ReactElement, useEffect, useState } from "react";
+import { type ReactElement, useLayoutEffect, useState } from "react";
 import { Provider as StoreProvider } from "react-redux";
 import { Toasts } from "@/components/ui/Toasts";
 import { withDeferredRender } from "@/components/ui/withDeferredRender";
@@ -28,7 +28,7 @@ const ToastsAndWatchers = withDeferredRender(function ToastsAndWatchers(): React
 export function App({ services }: { services: Services }): ReactElement | null {
   const [queryClient] = useState(createQueryClient);
   const [store, setStore] = useState<Store<AppState> | null>(null);
-  useEffect(() => void initialiseApp(services, queryClient).then(setStore), [queryClient, services]);
+  useLayoutEffect(() => void initialiseApp(services, queryClient).then(setStore), [queryClient, services]);
 
   if (!store) return null;
   return (

@@ -6,7 +6,7 @@ import type { WidgetKind } from "@/domain/widgets/brief";
 
 /** A `stopCode` opens that stop's sheet over the tab. */
 export type TabParams = {
-  Glance: { stopCode?: string } | undefined;
+  Glance: Record<string, never> | undefined;
   Map: { stopCode?: string; isFromSearch?: boolean } | undefined;
   Search: { shouldFocus?: boolean } | undefined;
   Settings: undefined;

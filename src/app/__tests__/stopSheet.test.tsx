@@ -72,3 +72,11 @@ test("offline, still lists the services", async () => {
   expect(numbers()).toEqual(["160", "170", "950"]);
   expect(rows()[0]).toHaveTextContent(/Offline/);
 });
+
+test("a press on the Glance tab closes the sheet", async () => {
+  await launchApp({ favourites: [aFavourite()] });
+  await tap(/^Work/);
+  expect(screen.getByRole("button", { name: "Favourite" })).toBeOnTheScreen();
+  await tap("Glance");
+  expect(screen.queryByRole("button", { name: "Favourite" })).toBeNull();
+});

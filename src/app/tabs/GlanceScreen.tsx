@@ -20,15 +20,24 @@ export function GlanceScreen({ navigation, route }: TabProps<"Glance">): ReactEl
   const favourites = useFavourites();
   const [size, onLayout] = useSize();
   const sheetLinks = useStopSheetLinks();
-  const sheetStopCode = route.params?.stopCode;
+
+  // Local state, because a route param would re-render both navigators before the sheet is painted.
+  const [sheetStopCode, setSheetStopCode] = useState<string>();
+  const closeSheet = useCallback(() => setSheetStopCode(undefined), []);
   const isCovered = sheetStopCode !== undefined;
+
+  // Navigating to Glance, from the tab bar or after saving a favourite, replaces `route.params`.
+  const [previousParams, setPreviousParams] = useState(route.params);
+  if (route.params !== previousParams) {
+    setPreviousParams(route.params);
+    closeSheet();
+  }
 
   const [isEditing, setIsEditing] = useState(false);
   const isEmpty = favourites.length === 0;
   if (isEditing && isEmpty) setIsEditing(false);
 
   const search = (): void => navigation.navigate("Search", { shouldFocus: true });
-  const showSheet = useCallback((stopCode?: string) => navigation.setParams({ stopCode }), [navigation]);
   const edit = useCallback(
     ({ id, stopCode }: Favourite) => navigation.navigate("FavouriteEditor", { stopCode, favouriteId: id }),
     [navigation],
@@ -42,14 +51,14 @@ export function GlanceScreen({ navigation, route }: TabProps<"Glance">): ReactEl
             <Button shape="link" label={isEditing ? "Done" : "Edit"} onPress={() => setIsEditing(!isEditing)} />
           )}
         </TitleBar>
-        {isEmpty && <NoFavourites onSearch={search} onOpenStop={showSheet} />}
+        {isEmpty && <NoFavourites onSearch={search} onOpenStop={setSheetStopCode} />}
         {isEditing && <ReorderList favourites={favourites} onEdit={edit} />}
         {!isEmpty && !isEditing && (
           <FavouriteList
             favourites={favourites}
             isCovered={isCovered}
             onSearch={search}
-            onOpenStop={showSheet}
+            onOpenStop={setSheetStopCode}
             onEdit={edit}
           />
         )}
@@ -59,8 +68,8 @@ export function GlanceScreen({ navigation, route }: TabProps<"Glance">): ReactEl
           stopCode={sheetStopCode}
           screenHeight={size.height}
           isModal
-          onOpenStop={showSheet}
-          onClose={showSheet}
+          onOpenStop={setSheetStopCode}
+          onClose={closeSheet}
           {...sheetLinks}
         />
       )}
