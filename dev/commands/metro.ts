@@ -19,7 +19,7 @@ const MAX_WORKER_COUNT = 8;
 export async function startMetro(): Promise<Metro> {
   const port = await getPort({ host: LOOPBACK });
   const url = `http://${LOOPBACK}:${port}`;
-  // Metro's default leaves one core idle, which doubles the first bundle's transform time on two cores.
+  // Metro's default is a single worker on two cores, which slows the first bundle.
   const workerCount = Math.min(availableParallelism(), MAX_WORKER_COUNT);
   const ended = runExpo(["start", "--web", "--localhost", `--port=${port}`, `--max-workers=${workerCount}`], {
     stdio: ["ignore", "ignore", "inherit"],

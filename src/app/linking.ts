@@ -7,11 +7,15 @@ type State = PartialState<NavigationState>;
 
 export const linking: LinkingOptions<StackParams> = {
   prefixes: [`${LINK_SCHEME}://`],
-  // The default times out after 150 ms, which would drop a widget's link during a slow cold start.
-  getInitialURL: () => Linking.getInitialURL(),
+  getInitialURL: getInitialUrl,
   getStateFromPath: (path) => stateFor(parseLink(path)),
   getPathFromState: (state) => linkPath(linkFor(state) ?? { to: "glance" }),
 };
+
+/** Replaces React Navigation's default, whose 150 ms timeout would drop a widget's link during a slow cold start. */
+export function getInitialUrl(): Promise<string | null> {
+  return Linking.getInitialURL().catch(() => null);
+}
 
 /** The tabs are always beneath, so that Back from a link has somewhere to go. */
 function stateFor(link: Link): State {

@@ -4,7 +4,7 @@ import type { StackScreenProps } from "@react-navigation/stack";
 import type { Direction } from "@/domain/network";
 import type { WidgetKind } from "@/domain/widgets/brief";
 
-/** A `stopCode` opens that stop's sheet over the tab. */
+/** Map's `stopCode` opens that stop's sheet. Navigating to Glance with `{}` closes its sheet. */
 export type TabParams = {
   Glance: Record<string, never> | undefined;
   Map: { stopCode?: string; isFromSearch?: boolean } | undefined;

@@ -17,8 +17,8 @@ import { MORNING, type Rider, storedBy } from "./records";
 
 interface Launch extends Rider {
   link?: string;
-  /** Milliseconds before the platform reports `link` as the initial URL. */
-  linkDelay?: number;
+  /** Replaces `Linking.getInitialURL`, which otherwise resolves to `link`. */
+  getInitialUrl?: () => Promise<string>;
   now?: number;
   /** Location is denied unless this is given. */
   position?: LatLon;
@@ -35,8 +35,7 @@ export async function launchApp({ link = "/", now = MORNING, position, respond, 
   jest.useRealTimers();
   const [busData, zip] = await Promise.all([openBusData(), readUpdateZip()]);
   jest.useFakeTimers({ now, doNotFake: ["nextTick", "queueMicrotask", "setImmediate"] });
-  const initialUrl = new Promise<string>((resolve) => setTimeout(resolve, options.linkDelay, `tiba:/${link}`));
-  jest.mocked(Linking.getInitialURL).mockReturnValue(initialUrl);
+  jest.mocked(Linking.getInitialURL).mockImplementation(options.getInitialUrl ?? (async () => `tiba:/${link}`));
   jest.mocked(AppState.addEventListener).mockClear();
 
   const controls = createControls({ ownsPro: options.hasPro ?? false, ...options.controls });

@@ -26,7 +26,12 @@ test("Back from an unknown link goes to Glance", async () => {
 });
 
 test("an initial link that the platform reports late is still opened", async () => {
-  await launchApp({ link: "/settings", linkDelay: SECOND });
-  await wait(SECOND);
+  await launchApp({ getInitialUrl: () => new Promise((resolve) => setTimeout(resolve, SECOND, "tiba://settings")) });
+  await wait(3 * SECOND);
   expect(screen.getByRole("heading", { name: "Settings" })).toBeOnTheScreen();
+});
+
+test("the app opens on Glance when the platform cannot read the initial link", async () => {
+  await launchApp({ getInitialUrl: () => Promise.reject(new Error("Could not get the initial URL")) });
+  expect(screen.getByRole("heading", { name: "Glance" })).toBeOnTheScreen();
 });
