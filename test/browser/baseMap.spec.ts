@@ -26,7 +26,7 @@ async function uncoveredPixels(page: Page) {
 
 test("offline before it was ever opened, the map draws in every style", async ({ page, context, tiba }) => {
   await tiba.open("/");
-  await expect(tiba.button("Preview controls")).not.toContainText("Loading", DRAWING);
+  await tiba.waitForPreload();
   await context.setOffline(true);
 
   await tiba.tab("Map").click();

@@ -9,7 +9,7 @@ test("acceptance 10: with no network, a service is found and its route is drawn 
   tiba,
 }) => {
   await tiba.open("/", { favourites: [aFavourite()] });
-  await expect(tiba.button("Preview controls")).not.toContainText("Loading", { timeout: 80_000 });
+  await tiba.waitForPreload();
   await context.setOffline(true);
 
   await tiba.tab("Search").click();

@@ -1,6 +1,9 @@
 import { test as base, expect, type Page } from "@playwright/test";
 import { seedBrowser, type Visit } from "../support/seedBrowser";
 
+/** With an empty cache, the server renders all four overview packs before the preview finishes loading. */
+const PRELOAD_TIMEOUT_MS = 300_000;
+
 export function riderOn(page: Page) {
   const named = (role) => (name: string | RegExp) => page.getByRole(role, { name, exact: true });
   const rider = {
@@ -16,6 +19,11 @@ export function riderOn(page: Page) {
     async open(path = "/", visit: Visit = {}) {
       await seedBrowser(page.context(), visit);
       await page.goto(path);
+    },
+    /** Waits until the preview holds the code and data that it needs offline. */
+    async waitForPreload() {
+      base.info().setTimeout(base.info().timeout + PRELOAD_TIMEOUT_MS);
+      await expect(rider.button("Preview controls")).not.toContainText("Loading", { timeout: PRELOAD_TIMEOUT_MS });
     },
     /** Picks an option in the preview's control panel. */
     async setControl(option: string) {
