@@ -26,10 +26,7 @@ export function ResultList({
   const { kind, query } = results;
   const list = useRef<ScrollView>(null);
   const { bottom } = useSafeAreaInsets();
-  const scrollOffset = useRef(0);
-  useEffect(() => {
-    if (scrollOffset.current > 0) list.current?.scrollTo({ y: 0, animated: false });
-  }, [query]);
+  useEffect(() => list.current?.scrollTo({ y: 0, animated: false }), [query]);
 
   const rows = resultRows(results);
   const count = useRowsToDraw(query, rows.length);
@@ -54,8 +51,6 @@ export function ResultList({
     <ScrollView
       ref={list}
       keyboardShouldPersistTaps="handled"
-      onScroll={({ nativeEvent }) => (scrollOffset.current = nativeEvent.contentOffset.y)}
-      scrollEventThrottle={16}
       onScrollBeginDrag={Keyboard.dismiss}
       contentContainerStyle={[styles.list, { paddingBottom: bottom + MARGIN }]}
     >
