@@ -56,6 +56,12 @@ export const SCREEN_STATES: ScreenState[] = [
   { name: "Upgrade", path: "/pro", expectedText: "No subscription" },
   { name: "Widgets, locked", path: "/widgets", expectedText: "Requires Pro" },
   { name: "Widgets", path: "/settings", seed: PRO, clicks: ["Widgets"], expectedText: /Updated \d/ },
+  {
+    name: "Widgets, Stop in dark mode",
+    path: "/widgets",
+    seed: { ...PRO, settings: { theme: "dark", accent: "teal", widgetStopCode: SAMPLE_STOPS.orchard.code } },
+    expectedText: /Updated \d/,
+  },
   { name: "Widgets, stop search", path: "/widgets", seed: PRO, clicks: ["Choose a stop"], expectedText: "Nearby" },
   { name: "Link not found", path: "/unknown", expectedText: "Link not found" },
 ];

@@ -1,8 +1,6 @@
 import { test as base, expect, type Page } from "@playwright/test";
+import { PRELOAD_TIMEOUT_MS, waitForPreload } from "../support/preload";
 import { seedBrowser, type Visit } from "../support/seedBrowser";
-
-/** With an empty cache, the server renders all four overview packs before the preview finishes loading. */
-const PRELOAD_TIMEOUT_MS = 300_000;
 
 export function riderOn(page: Page) {
   const named = (role) => (name: string | RegExp) => page.getByRole(role, { name, exact: true });
@@ -20,10 +18,10 @@ export function riderOn(page: Page) {
       await seedBrowser(page.context(), visit);
       await page.goto(path);
     },
-    /** Waits until the preview holds the code and data that it needs offline. */
+    /** Also extends the test's timeout by `PRELOAD_TIMEOUT_MS`. */
     async waitForPreload() {
       base.info().setTimeout(base.info().timeout + PRELOAD_TIMEOUT_MS);
-      await expect(rider.button("Preview controls")).not.toContainText("Loading", { timeout: PRELOAD_TIMEOUT_MS });
+      await waitForPreload(page);
     },
     /** Picks an option in the preview's control panel. */
     async setControl(option: string) {
